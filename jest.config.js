@@ -1,0 +1,51 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// These packages ship only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  'd3-',
+  'internmap',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist', '<rootDir>/dev/output'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+function createPlatformProject(preset) {
+  // watchPlugins is valid only at the top level of a Jest configuration.
+  const { watchPlugins, ...projectPreset } = preset;
+  return {
+    ...projectPreset,
+    ...sharedConfig,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...sharedConfig.moduleNameMapper },
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    testMatch: ['<rootDir>/{app,components,hooks,services,test/acceptance}/**/*.test.js'],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPlatform.js'],
+  };
+}
+
+module.exports = {
+  // The first test of a cold run also transforms React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{constants,domain,database,dev}/**/*.test.js'],
+      transform: { '\\.m?js$': 'babel-jest' },
+    },
+    createPlatformProject(iosPreset),
+    createPlatformProject(androidPreset),
+  ],
+};
