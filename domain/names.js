@@ -1,0 +1,22 @@
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Returns the key on which channel names are unique. SQLite's NOCASE folds ASCII only. */
+export function getNameKey(name) {
+  return name.trim().normalize('NFKC').toLowerCase();
+}
+
+function getSearchKey(text) {
+  return getNameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ');
+}
+
+/** Tests whether text contains query, ignoring case, accents and repeated spaces. */
+export function matchesSearch(text, query) {
+  return getSearchKey(text).includes(getSearchKey(query));
+}
+
+export function compareByName(first, second) {
+  return collator.compare(first.name, second.name);
+}
