@@ -12,3 +12,5 @@ export const MAX_BATCH_DAY_COUNT = 366;
 
 export const BUDGET_CHANGE_PCT_LIMITS = { min: -100, max: 500 };
 export const CTR_CHANGE_PCT_LIMITS = { min: -50, max: 200 };
+
+export const MAX_BACKUP_BYTES = 100_000_000;

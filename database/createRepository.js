@@ -1,4 +1,5 @@
 import { aggregateQueries } from './aggregates';
+import { backupCommands, backupQueries, compactDatabase, deleteAllRecords } from './backup';
 import { budgetPlanCommands, budgetPlanQueries } from './budgetPlans';
 import { budgetCommands, budgetQueries } from './budgets';
 import { campaignCommands, campaignQueries } from './campaigns';
@@ -12,6 +13,7 @@ import { signalDismissalCommands, signalDismissalQueries } from './signalDismiss
 
 const QUERIES = {
   ...aggregateQueries,
+  ...backupQueries,
   ...budgetPlanQueries,
   ...budgetQueries,
   ...campaignQueries,
@@ -23,6 +25,7 @@ const QUERIES = {
 };
 
 const COMMANDS = {
+  ...backupCommands,
   ...budgetCommands,
   ...budgetPlanCommands,
   ...campaignCommands,
@@ -67,6 +70,12 @@ export async function createRepository({ database, createId, getNow }) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    // Not in COMMANDS, because compaction must follow the commit.
+    eraseAllRecords: () =>
+      enqueueTask(async () => {
+        await runCommand(deleteAllRecords, []);
+        await compactDatabase(connection);
+      }),
   };
   for (const [name, query] of Object.entries(QUERIES)) {
     repository[name] = (...args) => enqueueTask(() => query(connection, ...args));
