@@ -74,6 +74,8 @@ export const customRangeSchema = z
   .refine(({ startDate, endDate }) => endDate < addYears(startDate, MAX_RANGE_YEARS), {
     path: ['endDate'],
     error: `Choose a range of at most ${MAX_RANGE_YEARS} years`,
+    // addYears throws on an invalid startDate.
+    when: ({ issues }) => issues.length === 0,
   });
 
 /** Maps each field's dotted path to its first error message. */

@@ -1,5 +1,8 @@
 const collator = new Intl.Collator(undefined, { numeric: true });
 
+// Unicode decomposition leaves these letter variants unchanged.
+const BASE_LETTERS = { đ: 'd', ı: 'i', ł: 'l', ø: 'o', ß: 'ss', ς: 'σ' };
+
 /** Returns the key on which channel names are unique. SQLite's NOCASE folds ASCII only. */
 export function getNameKey(name) {
   return name.trim().normalize('NFKC').toLowerCase();
@@ -9,6 +12,7 @@ function getSearchKey(text) {
   return getNameKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^ -~]/g, (character) => BASE_LETTERS[character] ?? character)
     .replace(/\s+/g, ' ');
 }
 

@@ -114,7 +114,9 @@ function createCachedFormat(languageTag, options) {
 function roundToDecimals(value, decimalCount) {
   const factor = 10 ** decimalCount;
   // toPrecision removes binary error, which would round 1.005 down.
-  return Math.round(Number((value * factor).toPrecision(15))) / factor;
+  const rounded = Math.round(Number((value * factor).toPrecision(15))) / factor;
+  // Intl formats -0 with a minus sign.
+  return rounded === 0 ? 0 : rounded;
 }
 
 function countSignificantDecimals(value, maxDecimalCount) {

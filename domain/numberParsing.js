@@ -3,9 +3,11 @@ import { CURRENCY_NAMES } from '@/constants/currencies';
 // The code point of zero in each script that a phone's number pad may produce.
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0x1040];
 const BIDI_MARKS = /[\u200e\u200f\u061c\u202a-\u202e\u2066-\u2069]/g;
+// Letters before a symbol are listed, so that the multiplier of "5k€" is refused, not dropped.
 const CURRENCY_SYMBOL =
-  /[A-Z]{0,3}[$¢£¤¥֏฿\u20a0-\u20c1]|kr\.?|zł|Kč|Ft|lei|Rp|RM|Rs\.?|Fr\.|円|元|원/;
-const CURRENCY_AFFIX = `(?:${CURRENCY_SYMBOL.source}|${Object.keys(CURRENCY_NAMES).join('|')})`;
+  /(?:US|CA|AU|NZ|HK|MX|NT|[ACRS])?\$|(?:CN|JP)?¥|E?£|[¤֏฿\u20a0-\u20c1]|kr\.?|zł|Kč|Ft|lei|Rp|RM|Rs\.?|Fr\.|円|元|원/;
+// Codes come first, because the symbol "kr" is a prefix of the code KRW.
+const CURRENCY_AFFIX = `(?:${Object.keys(CURRENCY_NAMES).join('|')}|${CURRENCY_SYMBOL.source})`;
 const CURRENCY_PREFIX_OR_SUFFIX = new RegExp(`^${CURRENCY_AFFIX}\\s*|\\s*${CURRENCY_AFFIX}$`, 'i');
 // Groups of three (1,234,567) or Indian groups of two (12,34,567), with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d{2},)+\d{3}$/;
@@ -33,6 +35,8 @@ export function parseQuantity(text, decimalSeparator) {
 function parseDecimal(text, decimalSeparator) {
   const numberText = normaliseCharacters(text).trim().replace(CURRENCY_PREFIX_OR_SUFFIX, '');
   if (text.trim() === '') return { errorCode: 'empty' };
+  // NFKC would read the superscript of "10²" as a third digit.
+  if (/\p{No}/u.test(text)) return { errorCode: 'syntax' };
   if (/^[-−–].*\d/.test(numberText)) return { errorCode: 'negative' };
 
   const decimalIndex = findDecimalIndex(numberText, normaliseCharacters(decimalSeparator));
