@@ -34,17 +34,35 @@ function createPlatformProject(preset) {
   };
 }
 
+// The logic project runs in UTC. These test files also run on either side of it.
+const DATE_TEST_FILES = [
+  '<rootDir>/domain/{buckets,budgets,dateFormatting,dates,pacing,reportingPeriod}.test.js',
+  '<rootDir>/database/aggregates.test.js',
+];
+
+function createTimeZoneProject(timeZone, testMatch = DATE_TEST_FILES) {
+  return {
+    ...sharedConfig,
+    transform: { '\\.m?js$': 'babel-jest' },
+    displayName: timeZone,
+    testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch,
+  };
+}
+
 module.exports = {
   // The first test of a cold run also transforms React Native.
   testTimeout: 120_000,
   projects: [
     {
-      ...sharedConfig,
+      ...createTimeZoneProject('UTC', [
+        '<rootDir>/{constants,domain,database,dev,test/config}/**/*.test.js',
+      ]),
       displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{constants,domain,database,dev}/**/*.test.js'],
-      transform: { '\\.m?js$': 'babel-jest' },
     },
+    createTimeZoneProject('America/Los_Angeles'),
+    createTimeZoneProject('Pacific/Auckland'),
     createPlatformProject(iosPreset),
     createPlatformProject(androidPreset),
   ],

@@ -1,0 +1,10 @@
+import { getCampaignState } from './campaigns';
+
+test.each([
+  ['2027-01-01', null, 'active'],
+  ['2027-03-18', '2027-03-18', 'active'],
+  ['2027-01-01', '2027-03-17', 'past'],
+  ['2027-03-19', null, 'scheduled'],
+])('on 18 March a campaign from %s to %s is %s', (startDate, endDate, expected) => {
+  expect(getCampaignState({ startDate, endDate }, '2027-03-18')).toBe(expected);
+});
