@@ -17,7 +17,10 @@ import {
 
 const id = z.guid();
 const batchId = id.nullable().default(null);
-const timestamp = z.iso.datetime({ offset: true });
+// SQL orders timestamps as text, so they are stored in UTC.
+const timestamp = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
 const timestamps = { createdAt: timestamp, updatedAt: timestamp };
 const periodCheck = createDateOrderCheck('periodStart', 'periodEnd');
 
