@@ -1,8 +1,12 @@
+const path = require('node:path');
+
 const releaseConfig = require('../app.config');
 
-// Expo resolves asset paths against the directory of this file.
+// Asset paths become absolute. Expo Go requests them as URLs, which would lose a "../" prefix.
 const config = JSON.parse(JSON.stringify(releaseConfig), (key, value) =>
-  typeof value === 'string' && value.startsWith('./assets/') ? `.${value}` : value,
+  typeof value === 'string' && value.startsWith('./assets/')
+    ? path.join(__dirname, '..', value)
+    : value,
 );
 
 module.exports = {
