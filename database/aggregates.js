@@ -85,6 +85,17 @@ export const aggregateQueries = {
     return attachTotals(channels, await selectTotalsByKey(connection, { range }, 'channel'));
   },
 
+  /** Returns a Map from date to spendCents. Dates without spend are absent. */
+  async getSpendByDate(connection, filter) {
+    const { condition, values } = compileEntryFilter(filter);
+    const rows = await connection.selectAll(
+      `SELECT date, sum(amount_cents) AS spendCents FROM spend_entries
+       WHERE ${condition} GROUP BY date`,
+      values,
+    );
+    return new Map(rows.map(({ date, spendCents }) => [date, spendCents]));
+  },
+
   /** Returns { media, creative, agency } in cents. */
   async getSpendByCategory(connection, filter) {
     const { condition, values } = compileEntryFilter(filter);
