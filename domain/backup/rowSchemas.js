@@ -35,9 +35,17 @@ const amountToCents = z
 function createMoneyRowSchema(shape, amountKey) {
   const centsKey = `${amountKey}Cents`;
   const { [centsKey]: centsSchema, ...otherFields } = shape;
+  const keys = Object.keys(shape);
+
+  // Rest and spread syntax would double the memory that each record takes.
+  function createRecord(row) {
+    const record = {};
+    for (const key of keys) record[key] = row[key === centsKey ? amountKey : key];
+    return record;
+  }
   return z
     .object({ ...otherFields, [amountKey]: amountToCents.pipe(centsSchema) })
-    .transform(({ [amountKey]: cents, ...record }) => ({ ...record, [centsKey]: cents }));
+    .transform(createRecord);
 }
 
 /** SQLite's length() stops at NUL, so a name that starts with one fails its CHECK constraint. */
