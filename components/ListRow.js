@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+
+/** A row of a list Card or a Sheet, which is a button when it has onPress. */
+export function ListRow({ leading, title, titleColor, subtitle, trailing, hasChevron, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} {...props}>
+      {leading}
+      <Column isFlexible>
+        <AppText variant="bodyMedium" color={titleColor} numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 6,
+  },
+});

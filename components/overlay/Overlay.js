@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { EntranceView } from './EntranceView';
+import { Portal } from './Portal';
+
+/** A modal layer with a scrim. A tap on the scrim, Android's back and iOS's escape call onClose. */
+export function Overlay({ label, onClose, style, children }) {
+  const { colors } = useTheme();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, style]}
+      >
+        <EntranceView style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.layer} />
+        </EntranceView>
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});

@@ -1,0 +1,7 @@
+import { PACING_STATUSES } from '@/domain/pacing';
+
+import { Badge } from '../Badge';
+
+export function PacingBadge({ status }) {
+  return <Badge {...PACING_STATUSES[status]} />;
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Column } from '../Stack';
+
+/** The bar that holds a screen's primary actions, above the bottom safe area. */
+export function Footer({ children }) {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const dynamicStyle = {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    paddingBottom: bottom + SPACING.md,
+  };
+  return (
+    <Column gap="sm" style={[styles.footer, dynamicStyle]}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});
