@@ -1,0 +1,55 @@
+import { TrendCard } from '@/components/charts/TrendCard';
+import { EmptyRangeState } from '@/components/entries/EmptyRangeState';
+import { HeaderKpiTiles, SheetKpiTiles } from '@/components/figures/KpiTiles';
+import { RangeStepper } from '@/components/range/RangeStepper';
+import { Screen } from '@/components/screen/Screen';
+import { useViewStore } from '@/context/viewStore';
+import { useOverviewParams } from '@/hooks/useOverviewParams';
+import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
+
+import { AddMenuButton } from './AddMenuButton';
+import { ChannelFilter } from './ChannelFilter';
+import { loadDashboard } from './loadDashboard';
+import { PacingStrip } from './PacingStrip';
+import { PresetBar } from './PresetBar';
+
+export function DashboardScreen({ navigation }) {
+  const channelId = useViewStore((state) => state.channelId);
+  const query = useRepositoryQuery(loadDashboard, { ...useOverviewParams(), channelId });
+  const { data } = query;
+  // The tiles are laid out while the first query runs, so that the figures arrive without a jump.
+  const showsTiles = data ? data.hasEntries : !query.error;
+  const tileProps = { totals: data?.totals, comparisonTotals: data?.comparisonTotals };
+
+  return (
+    <Screen
+      isTab
+      title="Dashboard"
+      query={query}
+      actions={
+        data?.channels.length > 1 && (
+          <ChannelFilter channels={data.channels} channel={data.channel} />
+        )
+      }
+      header={
+        <>
+          <PresetBar />
+          <RangeStepper showsComparison={showsTiles} />
+          {showsTiles && <HeaderKpiTiles {...tileProps} />}
+        </>
+      }
+      floatingButton={<AddMenuButton />}
+    >
+      {showsTiles && <SheetKpiTiles {...tileProps} />}
+      {data?.hasEntries && (
+        <TrendCard
+          buckets={data.buckets}
+          granularity={data.granularity}
+          onOpenBreakdown={() => navigation.navigate('Breakdown', { scope: data.scope })}
+        />
+      )}
+      {data?.hasEntries === false && <EmptyRangeState />}
+      {data?.budgets.length > 0 && <PacingStrip budgets={data.budgets} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardRoutes = [
+  { name: 'Dashboard', component: DashboardScreen, tabIcon: 'stats-chart' },
+];

@@ -1,0 +1,3 @@
+import { OnboardingScreen } from './OnboardingScreen';
+
+export const onboardingRoutes = [{ name: 'Onboarding', component: OnboardingScreen }];
