@@ -6,3 +6,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Fake timers make list batching, toasts and animations deterministic.
+jest.useFakeTimers();
+
+// Any console error or warning fails the test that caused it.
+let consoleSpies;
+
+beforeEach(() => {
+  consoleSpies = ['error', 'warn'].map((method) => jest.spyOn(console, method).mockClear());
+});
+
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});

@@ -1,0 +1,18 @@
+import { enableScreens } from 'react-native-screens';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+// A phone draws no focus ring on an input, and lets a vertical swipe on a gesture surface scroll.
+const PHONE_CSS = `
+  input, textarea, select { outline: none; }
+  * { scrollbar-width: none; }
+  [style*='touch-action: none'] { touch-action: pan-y !important; }
+`;
+
+/** Prepares the page, and returns replacements for the services that need a phone. */
+export function createBrowserStandIns() {
+  // As on a phone, this takes hidden tabs out of the layout and the focus order.
+  enableScreens();
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
+  return { DatePicker: BrowserDatePicker, haptics: { playConfirmation() {} } };
+}

@@ -1,0 +1,32 @@
+import { failRepositoryMethod, pressButton, selectRadio } from '@/test/e2e/preview';
+
+const SAMPLE = { dataset: 'sample' };
+
+export const dashboardScenes = [
+  { name: 'onboarding' },
+  { name: 'startup-error', options: { fault: 'open' } },
+  { name: 'startup-newer-version', options: { fault: 'newerSchema' } },
+  { name: 'dashboard', options: SAMPLE },
+  { name: 'dashboard-first-use', open: (page) => pressButton(page, 'Skip for now') },
+  { name: 'dashboard-one-day', options: { dataset: 'single' } },
+  { name: 'dashboard-extreme', options: { dataset: 'extreme' } },
+  { name: 'dashboard-leads', options: { dataset: 'leads', locale: 'de-DE' } },
+  {
+    name: 'dashboard-weeks',
+    options: SAMPLE,
+    async open(page) {
+      await selectRadio(page, '90d');
+      await selectRadio(page, 'Week');
+    },
+  },
+  { name: 'dashboard-add-menu', options: SAMPLE, open: (page) => pressButton(page, 'Add figures') },
+  { name: 'dashboard-range-sheet', options: SAMPLE, open: (page) => selectRadio(page, 'Custom') },
+  {
+    name: 'dashboard-read-error',
+    options: SAMPLE,
+    async open(page) {
+      await failRepositoryMethod(page, 'listBuckets');
+      await selectRadio(page, '7d');
+    },
+  },
+];
