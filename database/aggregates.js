@@ -129,6 +129,20 @@ export const aggregateQueries = {
     return isFound === 1;
   },
 
+  /** Returns the range from the first to the last entry that matches filter, or null. */
+  async getEntryRange(connection, filter) {
+    const { condition, values } = compileEntryFilter(filter);
+    const range = await connection.selectFirst(
+      `SELECT min(date) AS startDate, max(date) AS endDate FROM (
+         SELECT date FROM spend_entries WHERE ${condition}
+         UNION ALL
+         SELECT date FROM result_entries WHERE ${ANY_RESULT_TYPE} AND ${condition}
+       )`,
+      values,
+    );
+    return range.startDate === null ? null : range;
+  },
+
   async countEntries(connection, filter) {
     const { condition, values } = compileEntryFilter(filter);
     const { entryCount } = await connection.selectFirst(

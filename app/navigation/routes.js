@@ -1,5 +1,6 @@
 // A route is { name, component }. tabIcon, a filled Ionicon, makes it a tab; isForm makes it slide
 // up from the bottom. The order here is the order of the tabs.
+import { breakdownRoutes } from '../breakdown/routes';
 import { budgetRoutes } from '../budgets/routes';
 import { campaignRoutes } from '../campaigns/routes';
 import { channelRoutes } from '../channels/routes';
@@ -16,6 +17,7 @@ const ROUTES = [
   ...channelRoutes,
   ...planRoutes,
   ...settingsRoutes,
+  ...breakdownRoutes,
   ...budgetRoutes,
   ...entryRoutes,
   ...onboardingRoutes,

@@ -19,6 +19,44 @@ export const dashboardScenes = [
       await selectRadio(page, 'Week');
     },
   },
+  {
+    name: 'dashboard-three-years',
+    options: { dataset: 'entries30k' },
+    async open(page) {
+      await selectRadio(page, 'Custom');
+      await page.getByRole('button', { name: /^From, / }).click();
+      await pressButton(page, 'Previous year');
+      await pressButton(page, 'Previous year');
+      await pressButton(page, 'Monday, February 3, 2025');
+      await pressButton(page, 'Show these dates');
+    },
+  },
+  {
+    name: 'dashboard-channel-filter',
+    options: { dataset: 'extreme' },
+    async open(page) {
+      await pressButton(page, 'Channel filter, All channels');
+      await page.getByRole('dialog').getByRole('radio').last().click();
+      await page.getByRole('button', { name: /^Channel filter/ }).click();
+    },
+  },
+  { name: 'breakdown', options: SAMPLE, open: (page) => pressButton(page, 'Breakdown') },
+  {
+    name: 'breakdown-extreme',
+    options: { dataset: 'extreme' },
+    async open(page) {
+      await selectRadio(page, 'Week');
+      await pressButton(page, 'Breakdown');
+    },
+  },
+  {
+    name: 'breakdown-entries',
+    options: SAMPLE,
+    async open(page) {
+      await pressButton(page, 'Breakdown');
+      await page.getByRole('button', { name: /^Wed, Mar 17: / }).click();
+    },
+  },
   { name: 'dashboard-add-menu', options: SAMPLE, open: (page) => pressButton(page, 'Add figures') },
   { name: 'dashboard-range-sheet', options: SAMPLE, open: (page) => selectRadio(page, 'Custom') },
   {

@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GranularityControl } from '@/components/charts/TrendCard';
+import { EmptyRangeState } from '@/components/entries/EmptyRangeState';
+import { RangeStepper } from '@/components/range/RangeStepper';
+import { ListScreen } from '@/components/screen/Screen';
+import { Row } from '@/components/Stack';
+import { useFormatter } from '@/hooks/useEnvironment';
+import { useOverviewParams } from '@/hooks/useOverviewParams';
+import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
+
+import { BucketRow, BucketTableHeader } from './BucketTable';
+import { getEntryDefaults } from './entryDefaults';
+import { FunnelCard } from './FunnelCard';
+import { loadBreakdown } from './loadBreakdown';
+import { SpendSplitCard } from './SpendSplitCard';
+
+/** Takes the params { scope, range }. range: null shows all time instead of the shared range. */
+export function BreakdownScreen({ navigation, route }) {
+  const { scope } = route.params;
+  const isAllTime = route.params.range === null;
+  const { granularity, weekStart, today, range: sharedRange } = useOverviewParams();
+  const { formatBucket } = useFormatter();
+  const range = isAllTime ? null : sharedRange;
+  const query = useRepositoryQuery(loadBreakdown, { scope, range, granularity, weekStart });
+  const { data } = query;
+
+  function openEntries({ startDate, endDate }) {
+    navigation.push('Entries', { scope, range: { startDate, endDate } });
+  }
+
+  function renderBucket({ item: bucket, index }) {
+    return (
+      <BucketRow
+        label={formatBucket(bucket, data.granularity)}
+        bucket={bucket}
+        isLast={index === data.latestFirstBuckets.length - 1}
+        onPress={() => openEntries(bucket)}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      title="Breakdown"
+      subtitle={[isAllTime && 'All time', data?.scopeName].filter(Boolean).join(' · ') || ' '}
+      header={!isAllTime && <RangeStepper />}
+      query={query}
+      listProps={{
+        data: data?.latestFirstBuckets,
+        renderItem: renderBucket,
+        initialNumToRender: 8,
+      }}
+    >
+      {data?.hasEntries === false && (
+        <EmptyRangeState params={getEntryDefaults({ scope, range }, today)} />
+      )}
+      {data?.hasEntries && (
+        <>
+          {data.total.spendCents > 0 && (
+            <SpendSplitCard
+              spendByCategory={data.spendByCategory}
+              spendCents={data.total.spendCents}
+            />
+          )}
+          {data.funnelSteps.length > 0 && <FunnelCard steps={data.funnelSteps} />}
+          <Row wraps justify="space-between">
+            <AppText variant="section" role="heading">
+              By period
+            </AppText>
+            <GranularityControl />
+          </Row>
+          <View>
+            <BucketTableHeader />
+            <BucketRow
+              label="Total"
+              bucket={data.total}
+              isTotal
+              onPress={() => openEntries(data.total)}
+            />
+          </View>
+        </>
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Stack';
+import { RESULT_TYPES } from '@/constants/options';
+import { RADII, SPACING, TONES } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useEnvironment';
+import { useTheme } from '@/hooks/useTheme';
+
+// Steps differ by orders of magnitude, so each narrows by a fixed inset instead of in proportion.
+const STEP_INSET = 10;
+
+/** steps are those of createFunnelSteps. */
+export function FunnelCard({ steps }) {
+  return (
+    <Card testID="funnel">
+      <AppText variant="section" role="heading">
+        Funnel
+      </AppText>
+      <View>
+        {steps.map((step, index) => (
+          <FunnelStep key={step.type} step={step} inset={index * STEP_INSET} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function FunnelStep({ step: { type, quantity, previousType, rate }, inset }) {
+  const { colors } = useTheme();
+  const { formatCount, formatPercent } = useFormatter();
+  const { label, icon, tone } = RESULT_TYPES[type];
+  const { color, backgroundColor } = TONES[tone];
+  const rateLabel = type === 'clicks' ? 'CTR' : `of ${previousType}`;
+
+  return (
+    <View accessible style={{ marginHorizontal: inset }}>
+      {previousType && (
+        <Row gap="xs" justify="center" style={styles.rate}>
+          <Icon name="arrow-down" size={12} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary">
+            {`${formatPercent(rate, 2)} ${rateLabel}`}
+          </AppText>
+        </Row>
+      )}
+      <Row
+        wraps
+        justify="space-between"
+        style={[styles.step, { backgroundColor: colors[backgroundColor] }]}
+      >
+        <Row>
+          <Icon name={icon} size={16} color={color} />
+          <AppText variant="bodyMedium">{label}</AppText>
+        </Row>
+        <AppText variant="number">{formatCount(quantity)}</AppText>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { paddingVertical: SPACING.xs },
+  step: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.icon },
+});
