@@ -1,0 +1,12 @@
+import { calculateChannelMix } from '@/domain/channelShares';
+
+/** Reads the result of calculateChannelMix for range, with channels ordered by spend. */
+export async function loadChannelMix(repository, { range }) {
+  const [channels, settings] = await Promise.all([
+    repository.listChannelTotals({ range }),
+    repository.getSettings(),
+  ]);
+  channels.sort((first, second) => second.spendCents - first.spendCents);
+  // settings is null after an erase, until onboarding completes.
+  return calculateChannelMix(channels, settings?.conversionEvent);
+}

@@ -1,0 +1,43 @@
+import { calculateRatio, compareProducts, sumTotals } from './metrics';
+
+export const CHANNEL_LABELS = {
+  profitEngine: { label: 'Profit engine', icon: 'flash', tone: 'success' },
+  costCentre: { label: 'Cost centre', icon: 'wallet', tone: 'warning' },
+  belowBreakEven: { label: 'Below break-even', icon: 'trending-down', tone: 'danger' },
+  noActivity: { label: 'No activity', icon: 'moon', tone: 'neutral' },
+};
+
+/**
+ * channels is every channel with its totals for one range. Returns { channels, totals,
+ * isLeadsOnly }, where each channel gains its shares of totals, which are null for a total of 0.
+ * isLeadsOnly marks a range that revenue cannot judge.
+ */
+export function calculateChannelMix(channels, conversionEvent) {
+  const totals = sumTotals(channels);
+  return {
+    totals,
+    isLeadsOnly: conversionEvent === 'leads' && totals.revenueCents === 0,
+    channels: channels.map((channel) => ({
+      ...channel,
+      spendShare: calculateRatio(channel.spendCents, totals.spendCents),
+      revenueShare: calculateRatio(channel.revenueCents, totals.revenueCents),
+      conversionShare: calculateRatio(channel.conversions, totals.conversions),
+    })),
+  };
+}
+
+export function isBelowBreakEven({ spendCents, revenueCents }) {
+  return revenueCents < spendCents;
+}
+
+/** Returns the keys of CHANNEL_LABELS that apply to a channel of mix. */
+export function listChannelLabelIds(channel, { totals, isLeadsOnly }) {
+  const { spendCents, revenueCents, conversions } = channel;
+  if (isLeadsOnly) return spendCents === 0 && conversions === 0 ? ['noActivity'] : [];
+  if (spendCents === 0) return [revenueCents === 0 ? 'noActivity' : 'profitEngine'];
+
+  const isRevenueShareGreater =
+    compareProducts([revenueCents, totals.spendCents], [spendCents, totals.revenueCents]) > 0;
+  const labelId = isRevenueShareGreater ? 'profitEngine' : 'costCentre';
+  return isBelowBreakEven(channel) ? [labelId, 'belowBreakEven'] : [labelId];
+}
