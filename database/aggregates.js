@@ -73,6 +73,11 @@ export const aggregateQueries = {
     return createBuckets({ range: filter.range, granularity, weekStart, totalsByKey });
   },
 
+  /** Returns a Map from bucket key to totals. Buckets without entries are absent. */
+  getTotalsByBucketKey(connection, { granularity, weekStart, ...filter }) {
+    return selectTotalsByKey(connection, filter, granularity, weekStart);
+  },
+
   /** Returns every campaign in filter.scope with its totals, ordered by name. */
   async listCampaignTotals(connection, filter) {
     const campaigns = await campaignQueries.listCampaigns(connection, filter);

@@ -1,6 +1,8 @@
 import { enableScreens } from 'react-native-screens';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import { browserPrinter } from './browserPrinter';
 
 // A phone draws no focus ring on an input, and lets a vertical swipe on a gesture surface scroll.
 const PHONE_CSS = `
@@ -14,5 +16,10 @@ export function createBrowserStandIns() {
   // As on a phone, this takes hidden tabs out of the layout and the focus order.
   enableScreens();
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
-  return { DatePicker: BrowserDatePicker, haptics: { playConfirmation() {} } };
+  return {
+    DatePicker: BrowserDatePicker,
+    files: browserFiles,
+    haptics: { playConfirmation() {} },
+    printer: browserPrinter,
+  };
 }

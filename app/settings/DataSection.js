@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { SectionHeader } from '@/components/SectionHeader';
+
+import { ProgressDialog } from './ProgressDialog';
+import { RowGroup } from './RowGroup';
+import { useBackupExport } from './useBackupExport';
+import { useDataErasure } from './useDataErasure';
+
+export function DataSection({ counts }) {
+  const navigation = useNavigation();
+  const { exportBackup, isPreparing, progress } = useBackupExport();
+  const { requestErasure, isErasing } = useDataErasure({ counts, exportBackup });
+
+  return (
+    <>
+      <SectionHeader title="Your data" />
+      <RowGroup>
+        <ListRow
+          aria-label="Export all data"
+          leading={<IconTile icon="share-outline" tone="success" />}
+          title="Export all data"
+          subtitle="One backup file with everything"
+          onPress={exportBackup}
+        />
+        <ListRow
+          aria-label="Import a backup"
+          leading={<IconTile icon="download-outline" tone="info" />}
+          title="Import a backup"
+          subtitle="Replaces what is on this phone"
+          hasChevron
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <ListRow
+          aria-label="Erase all data"
+          leading={<IconTile icon="trash-outline" tone="danger" />}
+          title="Erase all data"
+          titleColor="danger"
+          subtitle="Start again from nothing"
+          onPress={requestErasure}
+        />
+      </RowGroup>
+      <Notice message="There is no account to recover your data from. Export regularly, and keep the file somewhere other than this phone." />
+      {isPreparing && <ProgressDialog label="Preparing your backup" progress={progress} />}
+      {isErasing && <ProgressDialog label="Erasing your data" />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { EntranceView } from '@/components/overlay/EntranceView';
+import { Overlay } from '@/components/overlay/Overlay';
+import { ProgressStatus } from '@/components/ProgressStatus';
+import { RADII, SPACING } from '@/constants/theme';
+
+function ignoreClose() {}
+
+/** Covers the app and consumes Android's back button, so that the user cannot leave the work. */
+export function ProgressDialog({ label, progress }) {
+  return (
+    <Overlay label={label} onClose={ignoreClose} style={styles.overlay}>
+      <EntranceView distance={12}>
+        <Card style={styles.dialog}>
+          <ProgressStatus label={label} progress={progress} />
+          <AppText variant="footnote" color="textSecondary">
+            Keep Spendlight open until this finishes.
+          </AppText>
+        </Card>
+      </EntranceView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  dialog: { padding: SPACING.xl, borderRadius: RADII.sheet },
+});

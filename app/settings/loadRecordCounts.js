@@ -1,0 +1,3 @@
+export function loadRecordCounts(repository) {
+  return repository.countRecords();
+}
