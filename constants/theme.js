@@ -30,7 +30,7 @@ export const LIGHT_COLORS = {
   info: '#2F55B5',
   infoBackground: '#E4ECFF',
   spendSeries: '#6C5CE7',
-  spendBackground: '#F1E4FF',
+  spendBackground: '#F4EAFF',
   revenueSeries: '#00875F',
   scrim: 'rgba(13, 20, 16, 0.5)',
 };

@@ -48,7 +48,7 @@ export function BucketRow({ label, bucket, isTotal = false, isLast = false, onPr
     bucket.conversions,
     CONVERSION_EVENTS[conversionEvent].singular,
   );
-  const detailText = bucket.isPartial ? `${conversionsText} · partial` : conversionsText;
+  const detailText = bucket.isPartial ? `${conversionsText}, partial` : conversionsText;
   const spendText = formatMoney(bucket.spendCents);
   const revenueText = formatMoney(bucket.revenueCents);
   const cpaText = `CPA ${formatMoney(calculateCpaCents(bucket))}`;
@@ -67,17 +67,27 @@ export function BucketRow({ label, bucket, isTotal = false, isLast = false, onPr
     >
       <Column style={styles.periodColumn}>
         <AppText variant="labelStrong" color={color}>
-          {label}
+          {preventBreaksInsideDates(label)}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {detailText}
-        </AppText>
+        <FittedText variant="caption" color="textSecondary">
+          {conversionsText}
+        </FittedText>
+        {bucket.isPartial && (
+          <AppText variant="caption" color="warning">
+            Partial
+          </AppText>
+        )}
       </Column>
       <FigureCell amountText={spendText} ratioText={cpaText} color={color} />
       <FigureCell amountText={revenueText} ratioText={roasText} color={color} />
       <Icon name="chevron-forward" size={CHEVRON_SIZE} color="textSecondary" />
     </Touchable>
   );
+}
+
+/** Leaves a breakable space only after a comma or the dash of a range. */
+function preventBreaksInsideDates(label) {
+  return label.replace(/([^,–]) /g, '$1\u00a0');
 }
 
 function FigureCell({ amountText, ratioText, color }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { RESULT_TYPES } from '@/constants/options';
 import { RADII, SPACING, TONES } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useEnvironment';
@@ -19,26 +19,26 @@ export function FunnelCard({ steps }) {
       <AppText variant="section" role="heading">
         Funnel
       </AppText>
-      <View>
+      <Column gap="xs">
         {steps.map((step, index) => (
           <FunnelStep key={step.type} step={step} inset={index * STEP_INSET} />
         ))}
-      </View>
+      </Column>
     </Card>
   );
 }
 
-function FunnelStep({ step: { type, quantity, previousType, rate }, inset }) {
+function FunnelStep({ step: { type, quantity, baseType, rate }, inset }) {
   const { colors } = useTheme();
   const { formatCount, formatPercent } = useFormatter();
   const { label, icon, tone } = RESULT_TYPES[type];
   const { color, backgroundColor } = TONES[tone];
-  const rateLabel = type === 'clicks' ? 'CTR' : `of ${previousType}`;
+  const rateLabel = type === 'clicks' ? 'CTR' : `of ${baseType}`;
 
   return (
-    <View accessible style={{ marginHorizontal: inset }}>
-      {previousType && (
-        <Row gap="xs" justify="center" style={styles.rate}>
+    <View accessible style={[styles.container, { marginHorizontal: inset }]}>
+      {baseType && (
+        <Row gap="xs" justify="center">
           <Icon name="arrow-down" size={12} color="textSecondary" />
           <AppText variant="caption" color="textSecondary">
             {`${formatPercent(rate, 2)} ${rateLabel}`}
@@ -61,6 +61,6 @@ function FunnelStep({ step: { type, quantity, previousType, rate }, inset }) {
 }
 
 const styles = StyleSheet.create({
-  rate: { paddingVertical: SPACING.xs },
+  container: { gap: SPACING.xs },
   step: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.icon },
 });

@@ -29,7 +29,7 @@ export function SpendSplitCard({ spendByCategory, spendCents }) {
               <ColorDot color={color} />
               <AppText variant="bodyMedium">{label}</AppText>
               <AppText variant="footnote" color="textSecondary">
-                {formatPercent(value / spendCents)}
+                {formatPercent(value / spendCents, 1)}
               </AppText>
             </Row>
             <AppText variant="number">{formatMoney(value)}</AppText>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -15,18 +15,16 @@ import { CONVERSION_EVENTS, listOptions } from '@/constants/options';
 import { RADII, SPACING } from '@/constants/theme';
 import { listCurrencyOptions } from '@/domain/currencies';
 import { useSettings } from '@/hooks/useEnvironment';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 import { useTheme } from '@/hooks/useTheme';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-// Below this height the illustration would push the actions off the screen.
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
-
 export function OnboardingScreen({ navigation }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const isTall = !useIsShortWindow();
   const defaultSettings = useSettings();
   const [changedSettings, setChangedSettings] = useState({});
   const settings = { ...defaultSettings, ...changedSettings };

@@ -17,7 +17,7 @@ export function RangeStepper({ showsComparison = false }) {
   const { formatComparison, formatRange } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rangeText = formatRange(period.range);
-  const comparisonText = showsComparison ? ` ${formatComparison(period)}` : '';
+  const comparisonText = showsComparison ? formatComparison(period) : '';
 
   return (
     <Row style={styles.stepper}>
@@ -29,16 +29,20 @@ export function RangeStepper({ showsComparison = false }) {
         onPress={() => period.stepRange(-1)}
       />
       <Touchable
-        aria-label={`Date range, ${rangeText}${comparisonText}`}
+        aria-label={`Date range, ${rangeText} ${comparisonText}`.trim()}
         onPress={() => setIsSheetOpen(true)}
         style={styles.label}
       >
-        <AppText variant="labelStrong" color="headerText" align="center">
-          {rangeText}
-          <AppText variant="footnote" color="headerTextSecondary">
-            {comparisonText}
+        <Row wraps justify="center" style={styles.text}>
+          <AppText variant="labelStrong" color="headerText">
+            {rangeText}
           </AppText>
-        </AppText>
+          {showsComparison && (
+            <AppText variant="footnote" color="headerTextSecondary">
+              {comparisonText}
+            </AppText>
+          )}
+        </Row>
       </Touchable>
       <IconButton
         label="Next period"
@@ -55,5 +59,6 @@ export function RangeStepper({ showsComparison = false }) {
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, marginHorizontal: -SPACING.md, marginVertical: -SPACING.xs },
+  text: { gap: 0, columnGap: SPACING.xs },
   label: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

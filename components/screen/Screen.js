@@ -81,8 +81,9 @@ function PageTop({ header, query, children }) {
       <View style={[styles.overscroll, headerColor]} />
       <Column gap="sm" style={[styles.header, header && styles.filledHeader, headerColor]}>
         {header}
+        <View style={[styles.sheetEdge, { backgroundColor: colors.background }]} />
       </Column>
-      <Column gap="md" style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <Column gap="md" style={styles.sheet}>
         {query && <QueryStatus query={query} />}
         {children}
       </Column>
@@ -96,13 +97,16 @@ const styles = StyleSheet.create({
   overscroll: { position: 'absolute', top: -1000, left: 0, right: 0, height: 1000 },
   header: { paddingHorizontal: SPACING.lg, paddingBottom: RADII.sheet + SPACING.sm },
   filledHeader: { paddingTop: SPACING.xs, paddingBottom: RADII.sheet + SPACING.lg },
-  sheet: {
-    minHeight: RADII.sheet,
-    marginTop: -RADII.sheet,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.lg,
+  sheetEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    // The extra point covers the seam that pixel rounding can leave under the header.
+    bottom: -1,
+    height: RADII.sheet + 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  sheet: { marginTop: SPACING.lg - RADII.sheet, paddingHorizontal: SPACING.lg },
   item: { paddingHorizontal: SPACING.lg },
 });
