@@ -9,6 +9,7 @@ import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { AddMenuButton } from './AddMenuButton';
 import { ChannelFilter } from './ChannelFilter';
+import { DashboardSignals } from './DashboardSignals';
 import { loadDashboard } from './loadDashboard';
 import { PacingStrip } from './PacingStrip';
 import { PresetBar } from './PresetBar';
@@ -50,6 +51,9 @@ export function DashboardScreen({ navigation }) {
       )}
       {data?.hasEntries === false && <EmptyRangeState />}
       {data?.budgets.length > 0 && <PacingStrip budgets={data.budgets} />}
+      {data && (
+        <DashboardSignals channelId={data.channel?.id ?? null} hasEntries={data.hasEntries} />
+      )}
     </Screen>
   );
 }
