@@ -21,8 +21,12 @@ export function useForm({ initialValues, schema }) {
   const zodError = invalidSubmitCount > 0 && !isLeaving ? schema.safeParse(values).error : null;
   const errors = zodError ? getFieldErrors(zodError) : {};
 
+  /** changes is an object of new values, or a function from the current values to one. */
   function setValues(changes) {
-    setAllValues((previous) => ({ ...previous, ...changes }));
+    setAllValues((previous) => ({
+      ...previous,
+      ...(typeof changes === 'function' ? changes(previous) : changes),
+    }));
   }
 
   return {

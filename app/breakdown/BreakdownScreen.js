@@ -27,7 +27,7 @@ export function BreakdownScreen({ navigation, route }) {
   const { data } = query;
 
   function openEntries({ startDate, endDate }) {
-    navigation.push('Entries', { scope, range: { startDate, endDate } });
+    navigation.navigate('Entries', { scope, range: { startDate, endDate } });
   }
 
   function renderBucket({ item: bucket, index }) {

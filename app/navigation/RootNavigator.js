@@ -11,6 +11,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 the back swipe starts anywhere by default, and competes with chart and slider drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Forms are cards rather than native modals, which would cover the dialog, sheets and toast on iOS.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 };
 
@@ -41,7 +44,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme} onReady={hideSplashScreen}>
       <Stack.Navigator
         initialRouteName={onboarded ? 'Tabs' : 'Onboarding'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {STACK_ROUTES.map(({ name, component, isForm }) => (

@@ -25,7 +25,7 @@ export function useTimeline({ scope, range }) {
       <EntryRow
         row={row}
         showsCampaign={showsCampaign}
-        onPress={() => navigation.push('EntryForm', { entryType, id })}
+        onPress={() => navigation.navigate('EntryForm', { entryType, id })}
       />
     );
   }
