@@ -53,6 +53,11 @@ export const budgetQueries = {
     );
   },
 
+  /** Returns the budgets of a campaign, or of a channel and its campaigns, without pacing. */
+  listBudgetsInScope(connection, { targetId }) {
+    return selectBudgets(connection, ':targetId IN (target_id, channels.id)', { targetId });
+  },
+
   /** Returns one target's budgets, ordered by periodStart. */
   async listTargetBudgets(connection, { targetId, today }) {
     const budgets = await selectBudgets(connection, 'target_id = :targetId', { targetId });

@@ -24,3 +24,32 @@ export function joinPhrases(phrases, separator = ', ') {
   if (phrases.length === 1) return phrases[0];
   return `${phrases.slice(0, -1).join(separator)} and ${phrases.at(-1)}`;
 }
+
+/** Returns the sentence that says where a budget with pacing finishes against its amount. */
+export function describeBudgetFinish(budget, { formatDate, formatMoneyShort }) {
+  const { phase, actualCents, projectedCents } = budget.pacing;
+  if (phase === 'upcoming') return `Starts ${formatDate(budget.periodStart)}`;
+  if (phase === 'running' && projectedCents === null)
+    return 'Add today’s spend to see a projection';
+
+  const isEnded = phase === 'ended';
+  const differenceCents = Math.round(isEnded ? actualCents : projectedCents) - budget.amountCents;
+  const amountText = formatMoneyShort(Math.abs(differenceCents));
+  const differenceText =
+    differenceCents === 0 ? 'on' : `${amountText} ${differenceCents > 0 ? 'over' : 'under'}`;
+  return `${isEnded ? 'Finished' : 'At this pace you finish'} ${differenceText} budget`;
+}
+
+/** Returns the spoken summary of the cumulative chart of a budget with pacing. */
+export function describeBudgetChart(budget, formatter) {
+  const { formatMoney } = formatter;
+  const { phase, actualCents, expectedCents, projectedCents } = budget.pacing;
+  return [
+    `Chart of spend against a budget of ${describeBudget(budget, formatter)}`,
+    phase !== 'upcoming' &&
+      `${formatMoney(actualCents)} spent against ${formatMoney(expectedCents)} planned`,
+    projectedCents !== null && `Projected to reach ${formatMoney(projectedCents)}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

@@ -7,3 +7,12 @@ export function getCampaignState({ startDate, endDate }, today) {
 export function isCampaignRunningOn(campaign, date) {
   return getCampaignState(campaign, date) === 'active';
 }
+
+/** Returns the campaign's state and dates in a few words, such as "Active since Jan 2". */
+export function describeCampaignSchedule(campaign, today, { formatDate }) {
+  const { startDate, endDate } = campaign;
+  const state = getCampaignState(campaign, today);
+  if (state === 'past') return `Ended ${formatDate(endDate)}`;
+  if (state === 'scheduled') return `Scheduled for ${formatDate(startDate)}`;
+  return endDate ? `Active until ${formatDate(endDate)}` : `Active since ${formatDate(startDate)}`;
+}
