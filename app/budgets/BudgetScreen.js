@@ -33,7 +33,7 @@ export function BudgetScreen({ navigation, route: { params } }) {
   const { budget, spendByDate, budgets } = query.data;
   const { id, targetType, targetId, targetName, amountCents } = budget;
   const openForm = (formParams) =>
-    navigation.push('BudgetForm', { targetType, targetId, ...formParams });
+    navigation.navigate('BudgetForm', { targetType, targetId, ...formParams });
 
   return (
     <Screen

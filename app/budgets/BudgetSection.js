@@ -17,7 +17,7 @@ export function BudgetSection({ budgets, target }) {
   const formatter = useFormatter();
   const currentBudget = findCurrentBudget(budgets, useToday());
   const lastBudget = budgets.at(-1);
-  const openBudget = ({ id }) => navigation.push('Budget', { id });
+  const openBudget = ({ id }) => navigation.navigate('Budget', { id });
 
   if (currentBudget) {
     return (
@@ -37,7 +37,7 @@ export function BudgetSection({ budgets, target }) {
         title="Set a budget"
         subtitle="See whether spend is on track"
         hasChevron
-        onPress={() => navigation.push('BudgetForm', target)}
+        onPress={() => navigation.navigate('BudgetForm', target)}
       />
       {lastBudget && (
         <ListRow

@@ -64,7 +64,7 @@ function CampaignDetail({ query, onAllTimeChange }) {
           label="Edit campaign"
           icon="create-outline"
           variant="header"
-          onPress={() => navigation.push('CampaignForm', { id: campaign.id })}
+          onPress={() => navigation.navigate('CampaignForm', { id: campaign.id })}
         />
       }
       header={
@@ -94,7 +94,7 @@ function CampaignDetail({ query, onAllTimeChange }) {
           <TextButton
             label="Breakdown"
             trailingIcon="chevron-forward"
-            onPress={() => navigation.push('Breakdown', { scope, range: totalsRange })}
+            onPress={() => navigation.navigate('Breakdown', { scope, range: totalsRange })}
           />
         </SectionHeader>
       )}

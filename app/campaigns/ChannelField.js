@@ -25,7 +25,7 @@ export function ChannelField({ channels, value, onChange, error }) {
 
   function openChannelForm(id) {
     setIsOpen(false);
-    navigation.push('ChannelForm', { id, returnRouteName: route.name });
+    navigation.navigate('ChannelForm', { id, returnRouteName: route.name });
   }
 
   return (
