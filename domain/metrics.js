@@ -40,6 +40,11 @@ export function calculateChange(value, baseline) {
   return value === null || baseline === null ? null : calculateRatio(value - baseline, baseline);
 }
 
+/** Returns 0 for a change that displays as 0.0%, so that it gets no arrow and no colour. */
+export function roundChange(change) {
+  return change !== null && Math.abs(change) < 0.0005 ? 0 : change;
+}
+
 /**
  * Compares the product of leftFactors with the product of rightFactors, and returns -1, 0 or 1.
  * BigInt keeps threshold comparisons exact where floating point misjudges the boundary.

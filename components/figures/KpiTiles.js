@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
-import { calculateChange, METRICS } from '@/domain/metrics';
+import { calculateChange, METRICS, roundChange } from '@/domain/metrics';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -74,11 +74,6 @@ function KpiTile({ metricId, label, totals, comparisonTotals, isOnHeader, backgr
       )}
     </Column>
   );
-}
-
-/** A change that displays as 0.0% gets no arrow and no colour. */
-function roundChange(change) {
-  return change !== null && Math.abs(change) < 0.0005 ? 0 : change;
 }
 
 function describeChange(change, changeText) {
