@@ -1,0 +1,6 @@
+/** Returns { channel, scope, hasEntries }. A null or deleted channelId means all channels. */
+export async function loadReportScope(repository, { channelId, range }) {
+  const channel = channelId ? await repository.getChannel(channelId) : null;
+  const scope = channel && { targetType: 'channel', targetId: channel.id };
+  return { channel, scope, hasEntries: await repository.hasEntries({ scope, range }) };
+}

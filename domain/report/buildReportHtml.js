@@ -1,0 +1,75 @@
+import { html } from './html';
+import { renderPacing, renderSignals } from './renderCards';
+import { renderKpis } from './renderKpis';
+import { renderStyles } from './renderStyles';
+import { renderTotalsTable } from './renderTotalsTable';
+import { renderTrend } from './renderTrend';
+
+const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+
+/** Returns a self-contained document for a result of loadReport. page is from getPageLayout. */
+export function buildReportHtml(report, { formatter, settings, page }) {
+  const { channel, channels, campaigns } = report;
+  const title = channel?.name ?? 'All channels';
+  const channelTable = { title: 'Channels', nameTitle: 'Channel', records: channels };
+  const campaignTable = {
+    title: 'Campaigns',
+    nameTitle: 'Campaign',
+    records: campaigns,
+    showsChannelName: !channel,
+  };
+  const sections = [
+    renderHeader(title, report, formatter),
+    renderKpis(report, formatter),
+    renderTrend(report, formatter),
+    !channel && renderTotalsTable(channelTable, formatter),
+    renderTotalsTable(campaignTable, formatter),
+    renderPacing(report, formatter),
+    renderSignals(report, formatter),
+    renderFooter(report, settings, formatter),
+  ];
+
+  return String(
+    html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
+          <title>Advertising report: ${title}</title>
+          ${renderStyles(page)}
+        </head>
+        <body>
+          ${sections}
+        </body>
+      </html>`,
+  );
+}
+
+/** Unlike formatRange, this always includes the year, because a report is read later. */
+function formatFullRange({ startDate, endDate }, { formatDateAs }) {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map((date) => formatDateAs(date, 'monthDayYear')).join(' – ');
+}
+
+function renderHeader(title, { range, comparisonRange }, formatter) {
+  return html`<header class="row">
+    <div>
+      <p class="eyebrow">Advertising report</p>
+      <h1>${title}</h1>
+    </div>
+    <div class="details fixed">
+      <p class="range">${formatFullRange(range, formatter)}</p>
+      <p>Compared with ${formatFullRange(comparisonRange, formatter)}</p>
+    </div>
+  </header>`;
+}
+
+function renderFooter({ today }, { currency, conversionEvent }, { formatDateAs }) {
+  return html`<footer class="block row muted">
+    <p>
+      Amounts in ${currency}. Conversions are ${conversionEvent}. ROAS = revenue ÷ spend. CPA =
+      spend ÷ conversions.
+    </p>
+    <p class="fixed">Made with Spendlight on ${formatDateAs(today, 'monthDayYear')}</p>
+  </footer>`;
+}

@@ -1,0 +1,41 @@
+import { LIGHT_COLORS } from '@/constants/theme';
+
+import { calculateChange, classifyChange, METRICS } from '../metrics';
+import { html } from './html';
+
+const KPI_LABELS = {
+  spend: 'Total spend',
+  revenue: 'Revenue',
+  roas: 'ROAS',
+  conversions: 'Conversions',
+  cpa: 'Average CPA',
+};
+
+const CHANGE_COLORS = {
+  favourable: LIGHT_COLORS.success,
+  unfavourable: LIGHT_COLORS.danger,
+  neutral: LIGHT_COLORS.textSecondary,
+};
+
+export function renderKpis({ totals, comparisonTotals }, formatter) {
+  const tiles = Object.entries(KPI_LABELS).map(([metricId, label]) => {
+    const { getValue, unit } = METRICS[metricId];
+    const value = getValue(totals);
+    const previousValue = getValue(comparisonTotals);
+    const change = calculateChange(value, previousValue);
+    const previousText = formatter.formatValueShort(previousValue, unit);
+    return html`<div class="kpi">
+      <p class="muted">${label}</p>
+      <p class="value">${formatter.formatValueShort(value, unit)}</p>
+      ${change !== null && renderChange(metricId, change, previousText, formatter)}
+    </div>`;
+  });
+  return html`<div class="kpis">${tiles}</div>`;
+}
+
+function renderChange(metricId, change, previousText, { formatPercent, formatSigned }) {
+  const color = CHANGE_COLORS[classifyChange(metricId, change)];
+  const changeText = formatSigned(change, (magnitude) => formatPercent(magnitude, 1));
+  return html`<p><b style="color: ${color}">${changeText}</b></p>
+    <p class="muted">from ${previousText}</p>`;
+}
