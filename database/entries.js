@@ -45,6 +45,39 @@ export const entryQueries = {
     ];
     return entries.sort((first, second) => compareDates(second.date, first.date)).slice(0, limit);
   },
+
+  /** Returns the entries that share batchId, earliest date first. */
+  listBatchEntries(connection, { entryType, batchId }) {
+    return selectEntries(connection, entryType, 'WHERE batch_id = :batchId ORDER BY date', {
+      batchId,
+    });
+  },
+
+  /** Returns the dates that have an entry matching filter, in ascending order. */
+  async listEntryDates(connection, filter) {
+    const { condition, values } = compileEntryFilter(filter);
+    const rows = await connection.selectAll(
+      `SELECT date FROM spend_entries WHERE ${condition}
+       UNION SELECT date FROM result_entries WHERE ${ANY_RESULT_TYPE} AND ${condition}
+       ORDER BY date`,
+      values,
+    );
+    return rows.map((row) => row.date);
+  },
+
+  /**
+   * Returns the campaign of the last addEntries call. A backup does not hold that id, so the
+   * fallback is the campaign with the latest spend, and then null.
+   */
+  async getLastCampaignId(connection) {
+    const { campaignId } = await connection.selectFirst(
+      `SELECT ifnull(
+         (SELECT last_campaign_id FROM settings),
+         (SELECT campaign_id FROM spend_entries ORDER BY date DESC LIMIT 1)
+       ) AS campaignId`,
+    );
+    return campaignId;
+  },
 };
 
 export const entryCommands = {
@@ -59,5 +92,13 @@ export const entryCommands = {
       if (deletedIds.length > 0) await deleteRecords(connection, table, deletedIds);
       await upsertRecords(connection, table, records);
     }
+  },
+
+  /** Inserts one campaign's entries, as a batch if there are several, and marks it as last used. */
+  async addEntries(connection, entries) {
+    const batchId = entries.length > 1 ? connection.createId() : null;
+    const savedEntries = entries.map((entry) => ({ ...entry, batchId }));
+    await entryCommands.writeEntries(connection, { savedEntries });
+    await connection.execute('UPDATE settings SET last_campaign_id = :campaignId', entries[0]);
   },
 };

@@ -1,0 +1,22 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+
+/** Offers the campaign form, which returns to the current route. */
+export function NoCampaignState({
+  title = 'Start with a campaign',
+  message = 'Spend and results belong to a campaign. Create one and you come straight back here.',
+}) {
+  const navigation = useNavigation();
+  const { name: returnRouteName } = useRoute();
+  return (
+    <EmptyState icon="megaphone-outline" title={title} message={message}>
+      <Button
+        label="Create a campaign"
+        isFlexible
+        onPress={() => navigation.push('CampaignForm', { returnRouteName })}
+      />
+    </EmptyState>
+  );
+}

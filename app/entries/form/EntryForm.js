@@ -1,0 +1,104 @@
+import { useRef } from 'react';
+
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { TextField } from '@/components/fields/TextField';
+import { IconButton } from '@/components/IconButton';
+import { FormScreen } from '@/components/screen/FormScreen';
+import { Row } from '@/components/Stack';
+import { listOptions, RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
+import { showToast } from '@/context/feedbackStore';
+import { useToday } from '@/hooks/useEnvironment';
+
+import { CampaignField } from './CampaignField';
+import { DateSection } from './DateSection';
+import { BatchNotice, IdenticalEntryNotice } from './EntryNotices';
+import { getFormTitle } from './entryText';
+import { FigureCard } from './FigureCard';
+import { useEntryActions } from './useEntryActions';
+import { useEntryForm } from './useEntryForm';
+
+const CATEGORY_OPTIONS = listOptions(SPEND_CATEGORIES);
+const TYPE_OPTIONS = listOptions(RESULT_TYPES);
+
+/** entry is the stored entry, or null for a new one. onDuplicate must set it to null. */
+export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaignId, onDuplicate }) {
+  const today = useToday();
+  const figureInputRef = useRef(null);
+  const form = useEntryForm({ params, entry, campaigns, lastCampaignId });
+  const actions = useEntryActions({ form, params, entry, batchEntries });
+  const campaign = campaigns.find(({ id }) => id === form.values.campaignId);
+  const isSpend = params.entryType === 'spend';
+  const focusFigure = () => figureInputRef.current?.focus();
+
+  function handleDuplicate() {
+    onDuplicate();
+    form.setValues({ date: today });
+    focusFigure();
+    showToast({ message: 'Copied to today. Save to add it.' });
+  }
+
+  const footer = (
+    <>
+      {/* A saved entry would match itself while the form closes. */}
+      {!actions.isClosing && <IdenticalEntryNotice form={form} />}
+      <Row align="stretch">
+        <Button
+          label={entry ? 'Duplicate' : 'Save and add another'}
+          variant="secondary"
+          isFlexible
+          onPress={entry ? handleDuplicate : () => actions.saveAndReset(focusFigure)}
+        />
+        <Button
+          label="Save"
+          isFlexible
+          isPending={actions.isPending}
+          onPress={actions.saveAndClose}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={getFormTitle(params.entryType, Boolean(entry))}
+      errorMessage={actions.errorMessage}
+      footer={footer}
+      action={
+        entry && (
+          <IconButton
+            label="Delete entry"
+            icon="trash-outline"
+            variant="danger"
+            onPress={actions.deleteEntry}
+          />
+        )
+      }
+    >
+      <FigureCard form={form} isSpend={isSpend} inputRef={figureInputRef} />
+      {entry && batchEntries.length > 1 && <BatchNotice batchEntries={batchEntries} />}
+      <CampaignField
+        campaigns={campaigns}
+        campaign={campaign}
+        {...form.getFieldProps('campaignId')}
+      />
+      {isSpend ? (
+        <ChoiceField
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          {...form.getFieldProps('category')}
+        />
+      ) : (
+        <ChoiceField
+          label="Type"
+          options={TYPE_OPTIONS}
+          columnCount={2}
+          {...form.getFieldProps('type')}
+        />
+      )}
+      <DateSection form={form} campaign={campaign} canDistribute={!entry} />
+      {isSpend && <TextField label="Note" placeholder="Optional" {...form.getFieldProps('note')} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { RESULT_TYPES } from '@/constants/options';
+
+export function getFormTitle(entryType, isEditing) {
+  return `${isEditing ? 'Edit' : 'Add'} ${entryType}`;
+}
+
+/** Describes the sum of entries of one category or type: "$19.99", or "4 sales · $300.00". */
+export function describeEntriesTotal(entries, { formatCountOf, formatMoney }) {
+  const sumField = (field) => entries.reduce((sum, entry) => sum + entry[field], 0);
+  const { entryType, type, revenueCents } = entries[0];
+  if (entryType === 'spend') return formatMoney(sumField('amountCents'));
+
+  const quantityText = formatCountOf(sumField('quantity'), RESULT_TYPES[type].singular);
+  if (revenueCents === null) return quantityText;
+  return `${quantityText} · ${formatMoney(sumField('revenueCents'))}`;
+}

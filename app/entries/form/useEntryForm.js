@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  createEntryFormSchema,
+  createNewEntryValues,
+  createStoredEntryValues,
+} from '@/domain/entryForm';
+import { useFormatter, useLocale, useSettings, useToday } from '@/hooks/useEnvironment';
+import { useForm } from '@/hooks/useForm';
+
+/** Returns a useForm result with draftEntries: what a save would write, or null while invalid. */
+export function useEntryForm({ params, entry, campaigns, lastCampaignId }) {
+  const { entryType, createdCampaignId } = params;
+  const today = useToday();
+  const formatter = useFormatter();
+  const { decimalSeparator } = useLocale();
+  const { conversionEvent } = useSettings();
+
+  const campaignIds = campaigns.map((campaign) => campaign.id);
+  const onlyCampaignId = campaignIds.length === 1 ? campaignIds[0] : null;
+  const schema = createEntryFormSchema({ entryType, campaignIds, today, decimalSeparator });
+  const initialValues = entry
+    ? createStoredEntryValues(entry, formatter)
+    : createNewEntryValues({
+        entryType,
+        conversionEvent,
+        campaignId: params.campaignId ?? lastCampaignId ?? onlyCampaignId,
+        date: params.date ?? today,
+      });
+  const form = useForm({ initialValues, schema });
+
+  const selectCampaign = useEffectEvent((campaignId) => form.setValues({ campaignId }));
+  useEffect(() => {
+    if (createdCampaignId) selectCampaign(createdCampaignId);
+  }, [createdCampaignId]);
+
+  const draftEntries = schema.safeParse(form.values).data;
+  return { ...form, draftEntries: draftEntries?.map((draft) => ({ ...entry, ...draft })) ?? null };
+}

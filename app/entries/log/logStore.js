@@ -1,0 +1,22 @@
+import { createStore } from 'zustand';
+
+const INITIAL_STATE = { editsByCampaignId: {}, showsErrors: false, activeField: null };
+
+/**
+ * Holds the unsaved state of one Daily log screen outside React, so that a keystroke renders only
+ * its own card, and a card that the list unmounts keeps its text. activeField is the
+ * { campaignId, fieldId } that the keyboard is open for.
+ */
+export function createLogStore() {
+  return createStore((setState) => ({
+    ...INITIAL_STATE,
+    resetEdits: () => setState(INITIAL_STATE),
+    setFieldText: ({ campaignId, fieldId }, text) =>
+      setState(({ editsByCampaignId }) => ({
+        editsByCampaignId: {
+          ...editsByCampaignId,
+          [campaignId]: { ...editsByCampaignId[campaignId], [fieldId]: text },
+        },
+      })),
+  }));
+}

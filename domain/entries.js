@@ -1,0 +1,38 @@
+// The fields that make up an entry's figure. A spend or a result entry has only some of them.
+const FIGURE_FIELDS = ['category', 'amountCents', 'type', 'quantity', 'revenueCents'];
+
+function hasSameFigure(firstEntry, secondEntry) {
+  return FIGURE_FIELDS.every((field) => firstEntry[field] === secondEntry[field]);
+}
+
+/**
+ * Tests whether each of entries has the campaign, date and figure of another of storedEntries.
+ * Notes are ignored, because a figure that is entered twice rarely gets the same note.
+ */
+export function hasIdenticalEntries(entries, storedEntries) {
+  return entries.every((entry) =>
+    storedEntries.some(
+      (storedEntry) =>
+        storedEntry.date === entry.date &&
+        storedEntry.campaignId === entry.campaignId &&
+        storedEntry.id !== entry.id &&
+        hasSameFigure(storedEntry, entry),
+    ),
+  );
+}
+
+/** Returns the range from the first to the last of entries, which are in date order. */
+export function getEntriesRange(entries) {
+  return { startDate: entries[0].date, endDate: entries.at(-1).date };
+}
+
+/** Splits entries into arrays of consecutive entries that have the same figure. */
+export function groupEntriesByFigure(entries) {
+  const groups = [];
+  for (const entry of entries) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && hasSameFigure(lastGroup[0], entry)) lastGroup.push(entry);
+    else groups.push([entry]);
+  }
+  return groups;
+}
