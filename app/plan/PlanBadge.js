@@ -1,0 +1,15 @@
+import { Badge } from '@/components/Badge';
+import { getPlanState } from '@/domain/planPeriods';
+import { useToday } from '@/hooks/useEnvironment';
+
+const STATE_BADGES = {
+  draft: { label: 'Draft', icon: 'create-outline', tone: 'info' },
+  expired: { label: 'Expired draft', icon: 'time-outline', tone: 'warning' },
+  upcoming: { label: 'Applied', icon: 'checkmark', tone: 'success' },
+  running: { label: 'Applied', icon: 'checkmark', tone: 'success' },
+  ended: { label: 'Applied, ended', icon: 'flag-outline' },
+};
+
+export function PlanBadge({ plan }) {
+  return <Badge {...STATE_BADGES[getPlanState(plan, useToday())]} />;
+}

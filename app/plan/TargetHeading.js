@@ -1,0 +1,27 @@
+import { AppText } from '@/components/AppText';
+import { ChannelIcon } from '@/components/IconTile';
+import { Column, Row } from '@/components/Stack';
+import { describeTarget } from '@/domain/planTargets';
+
+/** The first line of a card about a target. children is a trailing control or badge. */
+export function TargetHeading({
+  target,
+  title = target.name,
+  subtitle = describeTarget(target),
+  children,
+}) {
+  return (
+    <Row gap="md">
+      <ChannelIcon source={target} />
+      <Column isFlexible>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      </Column>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,10 @@
+import { listTargets } from '@/domain/planTargets';
+
+/** Returns every target with its totals in range. */
+export async function loadTargetTotals(repository, range) {
+  const [channels, campaigns] = await Promise.all([
+    repository.listChannelTotals({ range }),
+    repository.listCampaignTotals({ range }),
+  ]);
+  return listTargets(channels, campaigns);
+}

@@ -1,0 +1,11 @@
+import { describeTarget } from '@/domain/planTargets';
+
+/** Converts a target to an OptionSheet option. */
+export function createTargetOption(target) {
+  return {
+    value: target.targetId,
+    label: target.name,
+    description: describeTarget(target),
+    source: target,
+  };
+}

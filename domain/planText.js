@@ -1,0 +1,56 @@
+// Sentences about the rows of planRows.js.
+import { joinPhrases } from './budgetText';
+import { getPeriodRange } from './dates';
+import { getBudgetPhase } from './pacing';
+import { hasAmount, listExceededRows } from './planRows';
+
+const MAX_LISTED_NAME_COUNT = 5;
+
+/** Returns "A", "A and B" or "A, B, C, D, E and 4 more". */
+export function joinNames(rows) {
+  const names = rows.slice(0, MAX_LISTED_NAME_COUNT).map((row) => row.name);
+  if (rows.length > names.length) names.push(`${rows.length - names.length} more`);
+  return joinPhrases(names);
+}
+
+/** unassignedCents is a non-null result of calculateUnassignedCents. */
+export function describeUnassigned(unassignedCents, { formatMoneyShort }) {
+  if (unassignedCents === 0) return 'All assigned to its campaigns';
+  const amountText = formatMoneyShort(Math.abs(unassignedCents));
+  return unassignedCents > 0
+    ? `${amountText} unassigned to campaigns`
+    : `Its campaigns exceed this by ${amountText}`;
+}
+
+/** Returns the warning for channels whose campaigns exceed them, or null. */
+export function describeExceededChannels(rows) {
+  const exceededRows = listExceededRows(rows);
+  if (exceededRows.length === 0) return null;
+  return `Campaigns exceed their channel in ${joinNames(exceededRows)}. The total counts the channel’s amount.`;
+}
+
+export function describeEmptyRows(emptyRowCount, { formatCountOf }) {
+  return `${formatCountOf(emptyRowCount, 'empty row')} will not be applied`;
+}
+
+export function describeApplication({ plan, rows, replacedBudgets }, formatter) {
+  const { formatCount, formatCountOf, formatRange } = formatter;
+  const countText = formatCountOf(rows.filter(hasAmount).length, 'budget');
+  const replacedText = replacedBudgets.length === 0 ? 'none' : formatCount(replacedBudgets.length);
+  return `Sets ${countText} for ${formatRange(getPeriodRange(plan))} and replaces ${replacedText}. After this the plan cannot be edited.`;
+}
+
+/** Returns what to check before applying, possibly nothing. */
+export function listApplyWarnings({ rows, replacedBudgets, today }, formatter) {
+  const emptyRows = rows.filter((row) => !hasAmount(row));
+  const runningCount = replacedBudgets.filter(
+    (budget) => getBudgetPhase(budget, today) === 'running',
+  ).length;
+  return [
+    runningCount > 0 &&
+      `${formatter.formatCountOf(runningCount, 'running budget')} will be replaced in full, including any days outside this plan.`,
+    describeExceededChannels(rows),
+    emptyRows.length > 0 &&
+      `${describeEmptyRows(emptyRows.length, formatter)}: ${joinNames(emptyRows)}.`,
+  ].filter(Boolean);
+}
