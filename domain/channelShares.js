@@ -26,6 +26,11 @@ export function calculateChannelMix(channels, conversionEvent) {
   };
 }
 
+/** Orders records that carry spendCents, largest first. */
+export function compareBySpend(first, second) {
+  return second.spendCents - first.spendCents;
+}
+
 export function isBelowBreakEven({ spendCents, revenueCents }) {
   return revenueCents < spendCents;
 }

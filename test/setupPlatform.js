@@ -1,4 +1,8 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// Metro loads this entry from its source, in which Babel finds the worklets. Jest would load the build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -1,4 +1,4 @@
-import { calculateChannelMix } from '@/domain/channelShares';
+import { calculateChannelMix, compareBySpend } from '@/domain/channelShares';
 
 /** Reads the result of calculateChannelMix for range, with channels ordered by spend. */
 export async function loadChannelMix(repository, { range }) {
@@ -6,7 +6,7 @@ export async function loadChannelMix(repository, { range }) {
     repository.listChannelTotals({ range }),
     repository.getSettings(),
   ]);
-  channels.sort((first, second) => second.spendCents - first.spendCents);
+  channels.sort(compareBySpend);
   // settings is null after an erase, until onboarding completes.
   return calculateChannelMix(channels, settings?.conversionEvent);
 }

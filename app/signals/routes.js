@@ -1,1 +1,3 @@
-export const signalRoutes = [];
+import { SignalsScreen } from './SignalsScreen';
+
+export const signalRoutes = [{ name: 'Signals', component: SignalsScreen }];

@@ -2,6 +2,7 @@
 // figures }. spendCents is the spend in the rule's window, and figures is the rule's evidence.
 import { SIGNAL_RULE_IDS } from '@/constants/options';
 
+import { compareBySpend } from '../channelShares';
 import { sumTotals, ZERO_TOTALS } from '../metrics';
 import { canCompareCpa, meetsCpaRiseRule, meetsScaleRule, meetsWasteRule } from './rules';
 
@@ -97,6 +98,6 @@ function findCpaRiseSignals(channelTrend) {
 function compareByPriority(first, second) {
   return (
     SIGNAL_RULE_IDS.indexOf(first.ruleId) - SIGNAL_RULE_IDS.indexOf(second.ruleId) ||
-    second.spendCents - first.spendCents
+    compareBySpend(first, second)
   );
 }
