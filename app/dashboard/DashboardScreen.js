@@ -7,6 +7,7 @@ import { useViewStore } from '@/context/viewStore';
 import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
+import { ShareReportButton } from '../report/ShareReportButton';
 import { AddMenuButton } from './AddMenuButton';
 import { ChannelFilter } from './ChannelFilter';
 import { DashboardSignals } from './DashboardSignals';
@@ -28,9 +29,12 @@ export function DashboardScreen({ navigation }) {
       title="Dashboard"
       query={query}
       actions={
-        data?.channels.length > 1 && (
-          <ChannelFilter channels={data.channels} channel={data.channel} />
-        )
+        <>
+          {data?.channels.length > 1 && (
+            <ChannelFilter channels={data.channels} channel={data.channel} />
+          )}
+          {data?.hasEntries && <ShareReportButton channelId={data.channelId} />}
+        </>
       }
       header={
         <>
@@ -51,9 +55,7 @@ export function DashboardScreen({ navigation }) {
       )}
       {data?.hasEntries === false && <EmptyRangeState />}
       {data?.budgets.length > 0 && <PacingStrip budgets={data.budgets} />}
-      {data && (
-        <DashboardSignals channelId={data.channel?.id ?? null} hasEntries={data.hasEntries} />
-      )}
+      {data && <DashboardSignals channelId={data.channelId} hasEntries={data.hasEntries} />}
     </Screen>
   );
 }

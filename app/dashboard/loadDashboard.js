@@ -10,5 +10,5 @@ export async function loadDashboard(repository, { channelId, ...params }) {
     loadOverview(repository, { ...params, scope }),
     repository.listBudgetsForRange({ ...params, channelId: channel?.id }),
   ]);
-  return { ...overview, budgets, channels, channel, scope };
+  return { ...overview, budgets, channels, channel, channelId: channel?.id ?? null, scope };
 }
