@@ -5,7 +5,7 @@ import { RepositoryContext } from '@/context/RepositoryContext';
 
 import { useServices } from './useServices';
 
-const SAVE_ERROR_MESSAGE = 'Could not save — try again';
+export const SAVE_ERROR_MESSAGE = 'Could not save — try again';
 
 /**
  * Returns { mutate, isPending, errorMessage }. mutate(write) calls write(repository) and resolves

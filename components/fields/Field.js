@@ -8,7 +8,7 @@ import { Column } from '../Stack';
 export const InvalidFieldsContext = createContext(null);
 
 /** A control's label above it, and its error or hint below it. isFlexible shares a Row's width. */
-export function Field({ label, error, hint, isFlexible, children }) {
+export function Field({ label, error, hint, align, isFlexible, children }) {
   const invalidFields = useContext(InvalidFieldsContext);
   const viewRef = useRef(null);
 
@@ -29,7 +29,11 @@ export function Field({ label, error, hint, isFlexible, children }) {
       )}
       {children}
       {error || hint ? (
-        <AppText variant={error ? 'label' : 'footnote'} color={error ? 'danger' : 'textSecondary'}>
+        <AppText
+          variant={error ? 'label' : 'footnote'}
+          color={error ? 'danger' : 'textSecondary'}
+          align={align}
+        >
           {error || hint}
         </AppText>
       ) : null}
