@@ -1,10 +1,17 @@
-import { getPeriodRange } from './dates';
+import { countMonths, getPeriodRange, isWholeMonths } from './dates';
 
 const MAX_NAMED_BUDGET_COUNT = 3;
 
 /** Returns "$6,000.00 for Mar 1 – Mar 31". */
 export function describeBudget(budget, { formatMoney, formatRange }) {
   return `${formatMoney(budget.amountCents)} for ${formatRange(getPeriodRange(budget))}`;
+}
+
+/** Returns "Mar 2027" for a calendar month, and the dates of any other period. */
+export function describeBudgetPeriod(budget, { formatDateAs, formatRange }) {
+  const range = getPeriodRange(budget);
+  const isCalendarMonth = isWholeMonths(range) && countMonths(range) === 1;
+  return isCalendarMonth ? formatDateAs(range.startDate, 'monthYear') : formatRange(range);
 }
 
 /** Returns the sentence that names the budgets, at least one, that a save deletes. */

@@ -27,7 +27,8 @@ export function BudgetFields({ form, budgetFields, autoFocus }) {
     return periodStart === values.periodStart && periodEnd === values.periodEnd;
   });
 
-  const setValues = (changes) => form.setValues({ budget: { ...values, ...changes } });
+  const setValues = (changes) =>
+    form.setValues(({ budget }) => ({ budget: { ...budget, ...changes } }));
   const getFieldProps = (name) => ({
     value: values[name],
     error: form.errors[`budget.${name}`],

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { PacingBadge } from '@/components/pacing/PacingBadge';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextButton } from '@/components/TextButton';
-import { getPeriodRange } from '@/domain/dates';
+import { describeBudgetPeriod } from '@/domain/budgetText';
 import { PACING_STATUSES } from '@/domain/pacing';
 import { useFormatter } from '@/hooks/useEnvironment';
 
@@ -52,9 +52,10 @@ function BudgetGroup({ title, budgets }) {
 
 function BudgetRow({ budget }) {
   const navigation = useNavigation();
-  const { formatMoneyShort, formatPercent, formatRange } = useFormatter();
+  const formatter = useFormatter();
+  const { formatMoneyShort, formatPercent } = formatter;
   const { phase, status, actualCents, utilisation } = budget.pacing;
-  const title = formatRange(getPeriodRange(budget));
+  const title = describeBudgetPeriod(budget, formatter);
   const amountText = formatMoneyShort(budget.amountCents);
   const subtitle =
     phase === 'upcoming'

@@ -41,8 +41,8 @@ export function CampaignDetailScreen({ route: { params } }) {
 }
 
 function CampaignDetail({ query, onAllTimeChange }) {
-  const { campaign, scope, totalsRange, totals, quantities, budgets, futureEntryCount } =
-    query.data;
+  const { campaign, scope, totalsRange, totals, quantities, budgets } = query.data;
+  const { futureEntryCount, pastRange } = query.data;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
@@ -51,7 +51,7 @@ function CampaignDetail({ query, onAllTimeChange }) {
   // The timeline ignores the KPI range, so that an entry saved with any date can be found in it.
   const timeline = useTimeline({
     scope,
-    range: isFutureCollapsible && !isFutureExpanded ? { endDate: today } : null,
+    range: isFutureCollapsible && !isFutureExpanded ? pastRange : null,
   });
 
   return (

@@ -1,51 +1,49 @@
 import { useState } from 'react';
 
+import { MetricStat } from '@/components/figures/MetricStat';
 import { HeaderPill } from '@/components/HeaderPill';
 import { RangeSheet } from '@/components/range/RangeSheet';
 import { Column, Row } from '@/components/Stack';
 import { Stat } from '@/components/Stat';
-import { calculateCtr, METRICS } from '@/domain/metrics';
+import { calculateCtr } from '@/domain/metrics';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+
+// Below this width the label "Conversions" does not fit a third of the header.
+const MIN_THREE_COLUMN_WIDTH = 280;
+const THREE_COLUMN_LAYOUT = [
+  ['spend', 'revenue', 'roas'],
+  ['conversions', 'cpa', 'ctr'],
+];
+const TWO_COLUMN_LAYOUT = [
+  ['spend', 'revenue'],
+  ['roas', 'conversions'],
+  ['cpa', 'ctr'],
+];
 
 /** A campaign's KPIs, and the switch between the shared date range and all time. */
 export function CampaignHeader({ totals, quantities, isAllTime, onAllTimeChange }) {
   const { formatPercent } = useFormatter();
+  const isNarrow = useScaledWindowWidth() < MIN_THREE_COLUMN_WIDTH;
+  // Impressions without any click entry mean that clicks are not recorded, not a CTR of 0.
+  const ctr = quantities.clicks > 0 ? calculateCtr(quantities) : null;
+
+  function renderStat(metricId) {
+    const statProps = { variant: 'figure', isOnHeader: true, testID: `campaign-${metricId}` };
+    if (metricId === 'ctr') {
+      return <Stat key={metricId} label="CTR" value={formatPercent(ctr, 2)} {...statProps} />;
+    }
+    return <MetricStat key={metricId} metricId={metricId} totals={totals} {...statProps} />;
+  }
+
   return (
     <Column gap="md">
       <RangeSwitch isAllTime={isAllTime} onChange={onAllTimeChange} />
-      <Row align="flex-end">
-        <MetricStat metricId="spend" totals={totals} />
-        <MetricStat metricId="revenue" totals={totals} />
-        <MetricStat metricId="roas" totals={totals} />
-      </Row>
-      <Row align="flex-end">
-        <MetricStat metricId="conversions" totals={totals} />
-        <MetricStat metricId="cpa" totals={totals} />
-        <Stat
-          label="CTR"
-          value={formatPercent(quantities.clicks > 0 ? calculateCtr(quantities) : null, 2)}
-          variant="figure"
-          isOnHeader
-        />
-      </Row>
+      {(isNarrow ? TWO_COLUMN_LAYOUT : THREE_COLUMN_LAYOUT).map((metricIds) => (
+        <Row key={metricIds[0]}>{metricIds.map(renderStat)}</Row>
+      ))}
     </Column>
-  );
-}
-
-function MetricStat({ metricId, totals }) {
-  const { formatValue, formatValueShort } = useFormatter();
-  const { label, unit, getValue } = METRICS[metricId];
-  const value = getValue(totals);
-  return (
-    <Stat
-      label={label}
-      value={formatValueShort(value, unit)}
-      exactValue={formatValue(value, unit)}
-      variant="figure"
-      testID={`campaign-${metricId}`}
-      isOnHeader
-    />
   );
 }
 

@@ -1,19 +1,29 @@
-import { METRICS } from '@/domain/metrics';
-import { useFormatter } from '@/hooks/useEnvironment';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { PACING_STATUSES } from '@/domain/pacing';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ChannelIcon } from '../IconTile';
-import { PacingBadge } from '../pacing/PacingBadge';
 import { Column, Row } from '../Stack';
-import { Stat } from '../Stat';
+import { MetricStat } from './MetricStat';
 
-const COLUMNS = [
-  { metricId: 'spend', flex: 5 },
-  { metricId: 'revenue', flex: 5 },
-  { metricId: 'roas', flex: 3 },
-  { metricId: 'conversions', flex: 6, align: 'right' },
+// Below this width four figures touch each other, and a badge leaves too little room for the name.
+const MIN_SINGLE_ROW_WIDTH = 330;
+const SINGLE_ROW_LAYOUT = [
+  [
+    { metricId: 'spend', flex: 5 },
+    { metricId: 'revenue', flex: 5 },
+    { metricId: 'roas', flex: 3 },
+    { metricId: 'conversions', flex: 6, align: 'right' },
+  ],
+];
+const TWO_ROW_LAYOUT = [
+  [{ metricId: 'spend' }, { metricId: 'revenue' }],
+  [{ metricId: 'roas' }, { metricId: 'conversions' }],
 ];
 const STATE_BADGES = {
   scheduled: { label: 'Scheduled', icon: 'time-outline', tone: 'info' },
@@ -25,8 +35,11 @@ const STATE_BADGES = {
  * running budget, if it has one.
  */
 export function CampaignCard({ campaign, onPress, style }) {
-  const { formatValue, formatValueShort } = useFormatter();
+  const isNarrow = useScaledWindowWidth() < MIN_SINGLE_ROW_WIDTH;
   const { name, channelName, state, pacingStatus } = campaign;
+  const badgeProps = STATE_BADGES[state] ?? PACING_STATUSES[pacingStatus];
+  const badge = badgeProps && <Badge {...badgeProps} />;
+
   return (
     <Card onPress={onPress} style={style} testID="campaign-card">
       <Row gap="md">
@@ -35,27 +48,26 @@ export function CampaignCard({ campaign, onPress, style }) {
           <AppText variant="bodyStrong" numberOfLines={3}>
             {name}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
-            {channelName}
-          </AppText>
+          <Row wraps style={styles.channel}>
+            <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+              {channelName}
+            </AppText>
+            {isNarrow && badge}
+          </Row>
         </Column>
-        {state !== 'active' && <Badge {...STATE_BADGES[state]} />}
-        {state === 'active' && pacingStatus && <PacingBadge status={pacingStatus} />}
+        {!isNarrow && badge}
       </Row>
-      <Row gap="xs" align="flex-end">
-        {COLUMNS.map(({ metricId, ...layoutProps }) => {
-          const { label, unit, getValue } = METRICS[metricId];
-          return (
-            <Stat
-              key={metricId}
-              label={label}
-              value={formatValueShort(getValue(campaign), unit)}
-              exactValue={formatValue(getValue(campaign), unit)}
-              {...layoutProps}
-            />
-          );
-        })}
-      </Row>
+      {(isNarrow ? TWO_ROW_LAYOUT : SINGLE_ROW_LAYOUT).map((columns) => (
+        <Row key={columns[0].metricId} gap="xs" align="flex-end">
+          {columns.map((column) => (
+            <MetricStat key={column.metricId} totals={campaign} {...column} />
+          ))}
+        </Row>
+      ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  channel: { rowGap: SPACING.xs },
+});

@@ -111,7 +111,7 @@ export const campaignScenes = [
     options: LEADS,
     async open(page) {
       await page.getByTestId('pacing-strip').getByRole('button').first().click();
-      await pressButtonMatching(page, /^1\. Feb/);
+      await pressButtonMatching(page, /^Feb/);
     },
   },
   {
