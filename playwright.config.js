@@ -34,6 +34,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmark', testDir: 'dev/benchmark', workers: 1 },
     { name: 'screenshots', testDir: 'dev/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: { command: `node dev/scripts/servePreview.js ${port}`, port },
