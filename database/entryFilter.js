@@ -1,5 +1,5 @@
-// An entry filter is { range, scope }. range is null for all dates. scope is null for all
-// campaigns, or { targetType, targetId } for one channel or campaign.
+// An entry filter is { range, scope }. range is null for all dates, and either of its ends may be
+// omitted. scope is null for all campaigns, or { targetType, targetId } for one channel or campaign.
 
 const UNBOUNDED_RANGE = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
@@ -16,6 +16,6 @@ export function compileEntryFilter({ range, scope }) {
   const scopeCondition = scope ? ` AND ${SCOPE_CONDITIONS[scope.targetType]}` : '';
   return {
     condition: `date BETWEEN :startDate AND :endDate${scopeCondition}`,
-    values: { ...(range ?? UNBOUNDED_RANGE), targetId: scope?.targetId },
+    values: { ...UNBOUNDED_RANGE, ...range, targetId: scope?.targetId },
   };
 }
