@@ -2,17 +2,16 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { BUDGET_CHANGE_PCT_LIMITS, CTR_CHANGE_PCT_LIMITS } from '@/constants/limits';
-import { requestConfirmation, showToast } from '@/context/feedbackStore';
+import { showToast } from '@/context/feedbackStore';
 import { projectTotals } from '@/domain/projection';
 import { isLargeIncrease } from '@/domain/scenarios';
 import { appendNameSuffix } from '@/domain/scenarioText';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 
+import { DeleteScenarioButton } from './DeleteScenarioButton';
 import { NotEnoughDataState } from './NotEnoughDataState';
 import { PctSlider } from './PctSlider';
 import { ProjectionHeadline } from './ProjectionHeadline';
@@ -23,7 +22,6 @@ import { ScenarioPickers } from './ScenarioPickers';
 /** inputs holds a scenario's fields except its name, and target carries its baseline totals. */
 export function Simulator({ query, target, inputs, onChange }) {
   const { scenario, targets } = query.data;
-  const { mutate } = useRepositoryMutation({ showsErrorToast: true });
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const isDirty =
     scenario !== null && Object.keys(inputs).some((key) => inputs[key] !== scenario[key]);
@@ -36,34 +34,11 @@ export function Simulator({ query, target, inputs, onChange }) {
     leave();
   }
 
-  async function deleteScenario() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this scenario?',
-      message: `“${scenario.name}” will be deleted. Your figures stay as they are.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { isSuccess } = await mutate((repository) => repository.deleteScenario(scenario.id));
-    if (!isSuccess) return;
-    showToast({ message: 'Scenario deleted' });
-    leave();
-  }
-
   return (
     <Screen
       title={scenario?.name ?? 'What if?'}
       query={query}
-      actions={
-        scenario && (
-          <IconButton
-            label="Delete scenario"
-            icon="trash-outline"
-            variant="header"
-            onPress={deleteScenario}
-          />
-        )
-      }
+      actions={scenario && <DeleteScenarioButton scenario={scenario} onDeleted={() => leave()} />}
       header={
         <>
           <ScenarioPickers
