@@ -37,6 +37,7 @@ function createPlatformProject(preset) {
 // The logic project runs in UTC. These test files also run on either side of it.
 const DATE_TEST_FILES = [
   '<rootDir>/domain/{buckets,budgets,dateFormatting,dates,pacing,reportingPeriod}.test.js',
+  '<rootDir>/domain/{dailyLog,distribution,entryForm}.test.js',
   '<rootDir>/database/aggregates.test.js',
 ];
 

@@ -5,6 +5,7 @@ import { RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
 import { isCampaignRunningOn } from './campaigns';
 import { addDays, countDays, getEarlierDate, getTrailingRange } from './dates';
 import { getMaximumEntryDate } from './fieldSchemas';
+import { sumBy } from './metrics';
 import { compareByName } from './names';
 
 const STRIP_DAY_COUNT = 28;
@@ -79,7 +80,7 @@ export function getStoredValue(row, fieldId) {
   const values = listFieldEntries(row, fieldId)
     .map((entry) => entry[LOG_FIELDS[fieldId].valueKey])
     .filter((value) => value !== null);
-  return values.length === 0 ? null : values.reduce((sum, value) => sum + value);
+  return values.length === 0 ? null : sumBy(values, Number);
 }
 
 /**

@@ -6,6 +6,7 @@ import { SPEND_CATEGORIES } from '@/constants/options';
 
 import { getStoredValue, isFieldEditable, listFieldEntries, LOG_FIELDS } from './dailyLog';
 import { createAmountTextSchema, createQuantityTextSchema } from './fieldSchemas';
+import { sumBy } from './metrics';
 import { quantitySchema, revenueCentsSchema } from './schemas';
 
 const FIELD_IDS = Object.keys(LOG_FIELDS);
@@ -91,8 +92,8 @@ export function summariseLog({ rows, editsByCampaignId, schemas }) {
   );
   return {
     filledRowCount: rowValues.filter((values) => Object.values(values).some(Boolean)).length,
-    spendCents: rowValues
-      .flatMap((values) => Object.keys(SPEND_CATEGORIES).map((category) => values[category] ?? 0))
-      .reduce((sum, cents) => sum + cents, 0),
+    spendCents: sumBy(rowValues, (values) =>
+      sumBy(Object.keys(SPEND_CATEGORIES), (category) => values[category] ?? 0),
+    ),
   };
 }

@@ -1,14 +1,15 @@
 import { listDates } from './dates';
+import { sumBy } from './metrics';
 
 /**
  * Splits the integer total in proportion to weights, which are positive integers. The shares sum to
  * total, because the units that rounding down leaves over go to the first shares.
  */
 function allocateByWeight(total, weights) {
-  const weightSum = BigInt(weights.reduce((sum, weight) => sum + weight, 0));
+  const weightSum = BigInt(sumBy(weights, Number));
   // total × weight can exceed Number.MAX_SAFE_INTEGER.
   const shares = weights.map((weight) => Number((BigInt(total) * BigInt(weight)) / weightSum));
-  const remainder = shares.reduce((difference, share) => difference - share, total);
+  const remainder = total - sumBy(shares, Number);
   return shares.map((share, index) => (index < remainder ? share + 1 : share));
 }
 

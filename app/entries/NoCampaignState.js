@@ -15,7 +15,7 @@ export function NoCampaignState({
       <Button
         label="Create a campaign"
         isFlexible
-        onPress={() => navigation.push('CampaignForm', { returnRouteName })}
+        onPress={() => navigation.navigate('CampaignForm', { returnRouteName })}
       />
     </EmptyState>
   );

@@ -1,14 +1,20 @@
 import { showToast } from '@/context/feedbackStore';
-import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
+import { SAVE_ERROR_MESSAGE, useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 
 /** Returns showUndoToast({ message, deletedEntries }), whose Undo outlives the calling screen. */
 export function useUndoToast() {
-  const { mutate } = useRepositoryMutation({ showsErrorToast: true });
+  const { mutate } = useRepositoryMutation();
 
-  function restoreEntries(savedEntries) {
-    return mutate((repository) => repository.writeEntries({ savedEntries }));
+  function showUndoToast({ message, deletedEntries }) {
+    async function restoreEntries() {
+      const { isSuccess } = await mutate((repository) =>
+        repository.writeEntries({ savedEntries: deletedEntries }),
+      );
+      // The toast holds the only copy of the entries, so a failure offers Undo again.
+      if (!isSuccess) showUndoToast({ message: SAVE_ERROR_MESSAGE, deletedEntries });
+    }
+    showToast({ message, actionLabel: 'Undo', onAction: restoreEntries });
   }
 
-  return ({ message, deletedEntries }) =>
-    showToast({ message, actionLabel: 'Undo', onAction: () => restoreEntries(deletedEntries) });
+  return showUndoToast;
 }

@@ -32,7 +32,7 @@ export function CampaignField({ campaigns, campaign, value, error, onChange }) {
 
   function openCampaignForm() {
     setIsOpen(false);
-    navigation.push('CampaignForm', { returnRouteName: 'EntryForm' });
+    navigation.navigate('CampaignForm', { returnRouteName: 'EntryForm' });
   }
 
   return (

@@ -5,6 +5,7 @@ import { ChoiceField } from '@/components/fields/ChoiceField';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
 import { FormScreen } from '@/components/screen/FormScreen';
+import { SetupProgress } from '@/components/SetupProgress';
 import { Row } from '@/components/Stack';
 import { listOptions, RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
 import { showToast } from '@/context/feedbackStore';
@@ -76,6 +77,7 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
         )
       }
     >
+      {params.isSetup && <SetupProgress step="entry" />}
       <FigureCard form={form} isSpend={isSpend} inputRef={figureInputRef} />
       {entry && batchEntries.length > 1 && <BatchNotice batchEntries={batchEntries} />}
       <CampaignField

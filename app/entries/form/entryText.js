@@ -1,4 +1,5 @@
 import { RESULT_TYPES } from '@/constants/options';
+import { sumBy } from '@/domain/metrics';
 
 export function getFormTitle(entryType, isEditing) {
   return `${isEditing ? 'Edit' : 'Add'} ${entryType}`;
@@ -6,7 +7,7 @@ export function getFormTitle(entryType, isEditing) {
 
 /** Describes the sum of entries of one category or type: "$19.99", or "4 sales · $300.00". */
 export function describeEntriesTotal(entries, { formatCountOf, formatMoney }) {
-  const sumField = (field) => entries.reduce((sum, entry) => sum + entry[field], 0);
+  const sumField = (field) => sumBy(entries, (entry) => entry[field]);
   const { entryType, type, revenueCents } = entries[0];
   if (entryType === 'spend') return formatMoney(sumField('amountCents'));
 

@@ -42,7 +42,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
     const setupToast = {
       message: 'Saved. What came back?',
       actionLabel: 'Add result',
-      onAction: () => navigation.push('EntryForm', resultParams),
+      onAction: () => navigation.navigate('EntryForm', resultParams),
     };
     return submitEntries((message) => {
       showToast(isSetup ? setupToast : { message });

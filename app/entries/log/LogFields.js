@@ -76,7 +76,7 @@ export function LogSumButton({ row, fieldId }) {
   const countText = `${listFieldEntries(row, fieldId).length} entries`;
 
   function openEntries() {
-    navigation.push('Entries', {
+    navigation.navigate('Entries', {
       scope: { targetType: 'campaign', targetId: row.campaign.id },
       range: { startDate: row.date, endDate: row.date },
     });
