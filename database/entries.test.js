@@ -1,4 +1,11 @@
-import { addCampaign, addResultEntry, addSpendEntry, getDateDaysAgo, saveSettings, TODAY } from '@/test/builders';
+import {
+  addCampaign,
+  addResultEntry,
+  addSpendEntry,
+  getDateDaysAgo,
+  saveSettings,
+  TODAY,
+} from '@/test/builders';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
 
 let repository;

@@ -44,7 +44,7 @@ export function parseLogRow({ row, edits = {}, schemas }) {
     }
   }
   if (values.revenue > 0 && values.sales === null) {
-    errors.revenue = 'Enter the sales too, or clear this';
+    errors.revenue = 'Enter sales, or clear this';
   }
   return { values, errors };
 }

@@ -65,8 +65,8 @@ describe('getLogChanges', () => {
 });
 
 test.each([
-  [[], { revenue: '80' }, { revenue: 'Enter the sales too, or clear this' }],
-  [[SALES], { sales: '0' }, { revenue: 'Enter the sales too, or clear this' }],
+  [[], { revenue: '80' }, { revenue: 'Enter sales, or clear this' }],
+  [[SALES], { sales: '0' }, { revenue: 'Enter sales, or clear this' }],
   [[SALES], { sales: '1.5' }, { sales: 'Use a whole number' }],
   [[], { media: '1.234' }, { media: 'Use at most 2 decimals' }],
   [[], { clicks: '1000000000' }, { clicks: 'Enter at most 999,999,999' }],

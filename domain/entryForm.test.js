@@ -71,8 +71,11 @@ test.each([
   ['2027-03-01', '2027-03-31', false],
   ['2027-02-28', '2027-03-31', true],
   ['2027-03-01', '2027-04-01', true],
-])('isRangeOutsideCampaign for %s to %s in a March campaign is %p', (startDate, endDate, expected) => {
-  const campaign = { startDate: '2027-03-01', endDate: '2027-03-31' };
+])(
+  'isRangeOutsideCampaign for %s to %s in a March campaign is %p',
+  (startDate, endDate, expected) => {
+    const campaign = { startDate: '2027-03-01', endDate: '2027-03-31' };
 
-  expect(isRangeOutsideCampaign({ startDate, endDate }, campaign)).toBe(expected);
-});
+    expect(isRangeOutsideCampaign({ startDate, endDate }, campaign)).toBe(expected);
+  },
+);

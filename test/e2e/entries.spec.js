@@ -80,7 +80,7 @@ test('logs yesterday for 9 campaigns in at most 60 taps', async ({ page }) => {
 test('adds spend to the last-used campaign in at most 3 taps after a restart', async ({ page }) => {
   await openPreview(page, { dataset: 'sample' });
   await openAddMenuOption(page, 'Add spend');
-  await page.getByRole('button', { name: /^Campaign, / }).click();
+  await pressButton(page, /^Campaign, /);
   await selectRadio(page, 'Brand terms');
   await typeText(page, 'Amount', '1');
   await pressButton(page, 'Save');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DatePickerDialog } from '@/components/fields/DatePickerDialog';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
@@ -9,6 +8,7 @@ import { getValuesRange } from '@/domain/entryForm';
 import { getMaximumEntryDate } from '@/domain/fieldSchemas';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 
+import { ChipGrid } from './ChipGrid';
 import { DistributionFields } from './DistributionFields';
 import { CampaignDatesNotice } from './EntryNotices';
 
@@ -54,7 +54,7 @@ function DateChips({ value, error, onChange }) {
 
   return (
     <>
-      <ChoiceField
+      <ChipGrid
         label="Date"
         options={options}
         value={isPicked ? PICKED_DATE : value}

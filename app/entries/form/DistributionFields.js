@@ -2,7 +2,6 @@ import isEqual from 'lodash.isequal';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { Column, Row } from '@/components/Stack';
 import { countDays, getMonthRange } from '@/domain/dates';
@@ -11,6 +10,7 @@ import { getMaximumEntryDate } from '@/domain/fieldSchemas';
 import { RANGE_PRESETS } from '@/domain/reportingPeriod';
 import { useFormatter, useSettings, useToday } from '@/hooks/useEnvironment';
 
+import { ChipGrid } from './ChipGrid';
 import { describeEntriesTotal } from './entryText';
 
 function listRangeOptions(calendar) {
@@ -39,7 +39,7 @@ export function DistributionFields({ form }) {
 
   return (
     <Column gap="md">
-      <ChoiceField
+      <ChipGrid
         label="Spread over"
         options={options}
         value={options.find((option) => isEqual(option.range, range))?.value}
@@ -79,7 +79,8 @@ function DistributionPreview({ entries, dayCount }) {
             {formatRange(getEntriesRange(group))}
           </AppText>
           <AppText variant="numberSmall">
-            {describeEntriesTotal([group[0]], formatter) + (group.length > 1 ? ' a day' : '')}
+            {describeEntriesTotal([group[0]], formatter) +
+              (group.length > 1 ? '\u00a0a\u00a0day' : '')}
           </AppText>
         </Row>
       ))}

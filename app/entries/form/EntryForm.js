@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 
 import { Button } from '@/components/Button';
-import { ChoiceField } from '@/components/fields/ChoiceField';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
 import { FormScreen } from '@/components/screen/FormScreen';
@@ -12,6 +11,7 @@ import { showToast } from '@/context/feedbackStore';
 import { useToday } from '@/hooks/useEnvironment';
 
 import { CampaignField } from './CampaignField';
+import { ChipGrid } from './ChipGrid';
 import { DateSection } from './DateSection';
 import { BatchNotice, IdenticalEntryNotice } from './EntryNotices';
 import { getFormTitle } from './entryText';
@@ -86,13 +86,9 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
         {...form.getFieldProps('campaignId')}
       />
       {isSpend ? (
-        <ChoiceField
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          {...form.getFieldProps('category')}
-        />
+        <ChipGrid label="Category" options={CATEGORY_OPTIONS} {...form.getFieldProps('category')} />
       ) : (
-        <ChoiceField
+        <ChipGrid
           label="Type"
           options={TYPE_OPTIONS}
           columnCount={2}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FormFrame } from '@/components/screen/FormFrame';
 import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
+import { SPACING } from '@/constants/theme';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { loadEntryForm } from '../loadEntryForm';
@@ -21,7 +22,7 @@ export function EntryFormScreen({ route: { params } }) {
   if (!id && query.data.campaigns.length === 0) {
     return (
       <FormFrame title={title}>
-        <ScrollView>
+        <ScrollView contentContainerStyle={styles.content}>
           <NoCampaignState />
         </ScrollView>
       </FormFrame>
@@ -38,3 +39,7 @@ function LoadedEntryForm({ params, data }) {
   if (isMissing) return <MissingRecordScreen recordName="Entry" />;
   return <EntryForm {...data} params={params} entry={entry} onDuplicate={() => setEntry(null)} />;
 }
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+});

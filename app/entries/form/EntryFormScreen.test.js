@@ -33,7 +33,13 @@ describe('adding', () => {
     await pressButton('Save');
 
     expect(await listEntries()).toMatchObject([
-      { campaignId, amountCents: 1234_50, category: 'creative', date: '2027-03-17', note: 'Photos' },
+      {
+        campaignId,
+        amountCents: 1234_50,
+        category: 'creative',
+        date: '2027-03-17',
+        note: 'Photos',
+      },
     ]);
   });
 

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { AppTextInput } from '@/components/fields/AppTextInput';
 import { Field } from '@/components/fields/Field';
 import { Row } from '@/components/Stack';
+import { RESULT_TYPES } from '@/constants/options';
 import { FONTS, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +29,8 @@ export function FigureCard({ form, isSpend, inputRef }) {
     ? { label: 'Amount', ...moneyProps, ...form.getFieldProps('amount') }
     : {
         label: 'Quantity',
+        // The open keyboard can cover the type chips.
+        hint: RESULT_TYPES[form.values.type].label,
         placeholder: '0',
         inputMode: 'numeric',
         ...form.getFieldProps('quantity'),
@@ -78,7 +81,7 @@ function FigureField({ inputRef, label, prefix = '', hint, error, onChange, ...i
           <AppText
             variant="display"
             color="textSecondary"
-            style={{ fontSize: fontSize * PREFIX_SCALE }}
+            style={[styles.prefix, { fontSize: fontSize * PREFIX_SCALE }]}
           >
             {prefix}
           </AppText>
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
   divider: { width: 1, alignSelf: 'stretch' },
   area: { gap: SPACING.xs, paddingTop: SPACING.xs },
   figure: { gap: 2 },
+  prefix: { lineHeight: TEXT_VARIANTS.title.lineHeight },
   inputBox: { flexShrink: 1 },
   sizer: { opacity: 0 },
   // The overhang holds the caret, and a typed digit until the copy has grown.
@@ -124,7 +128,5 @@ const styles = StyleSheet.create({
     right: -SPACING.xl,
     fontFamily: FONTS.heading,
     includeFontPadding: false,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -42,7 +42,8 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
     const setupToast = {
       message: 'Saved. What came back?',
       actionLabel: 'Add result',
-      onAction: () => navigation.navigate('EntryForm', resultParams),
+      // navigate would change the params of an entry form that is open by then.
+      onAction: () => navigation.push('EntryForm', resultParams),
     };
     return submitEntries((message) => {
       showToast(isSetup ? setupToast : { message });
@@ -59,6 +60,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
   }
 
   async function deleteEntry() {
+    if (isClosing) return;
     const deletedEntries =
       batchEntries.length > 1
         ? await requestDeletedEntries(entry, batchEntries, formatter)

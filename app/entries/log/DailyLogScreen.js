@@ -27,7 +27,7 @@ import { useLogActions } from './useLogActions';
 
 const NO_ROWS = [];
 const NO_RUNNING_CAMPAIGN_TEXT = {
-  title: 'Nothing running on this day',
+  title: 'No campaign on this day',
   message: 'Choose another day, or create a campaign that covers this one.',
 };
 // The space below a focused input's caret, for the rest of its box and its error.
@@ -92,6 +92,7 @@ export function DailyLogScreen({ route }) {
       footer={
         rows.length > 0 && (
           <LogFooter
+            date={date}
             {...log}
             isPending={actions.isPending}
             onMoveFocus={focus.moveFocus}

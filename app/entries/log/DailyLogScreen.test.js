@@ -89,7 +89,7 @@ describe('saving', () => {
 
     await pressButton('Save day');
 
-    expect(screen.getByText('Revenue: Enter the sales too, or clear this')).toBeOnTheScreen();
+    expect(screen.getByText('Revenue: Enter sales, or clear this')).toBeOnTheScreen();
     expect(await listEntries()).toEqual([]);
   });
 

@@ -70,7 +70,7 @@ export function LogCard({ row, store, schemas, focus, showsAllFields }) {
     <Card gap="sm" style={styles.card}>
       <Row>
         <ColorDot color={campaign.color} />
-        <AppText variant="bodyStrong" role="heading" numberOfLines={2} style={styles.name}>
+        <AppText variant="bodyStrong" role="heading" numberOfLines={3} style={styles.name}>
           {campaign.name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.channel}>

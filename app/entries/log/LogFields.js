@@ -42,7 +42,7 @@ export function LogInput({ row, fieldId, editedText, hasError, store, focus }) {
 
   function handleFocus() {
     setIsFocused(true);
-    store.setState({ activeField: field });
+    store.setState({ activeField: field, isTyping: true });
   }
 
   return (

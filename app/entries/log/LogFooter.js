@@ -8,23 +8,23 @@ import { Column, Row } from '@/components/Stack';
 import { summariseLog } from '@/domain/dailyLogChanges';
 import { useFormatter } from '@/hooks/useEnvironment';
 
-/** The day's running total and Save. While a field is active it is the keyboard's toolbar too. */
-export function LogFooter({ store, rows, schemas, isPending, onMoveFocus, onSave }) {
-  const { formatCountOf, formatMoney } = useFormatter();
+/** The day's running total and Save. While the user types it is the keyboard's toolbar too. */
+export function LogFooter({ store, rows, schemas, date, isPending, onMoveFocus, onSave }) {
+  const { formatCountOf, formatDate, formatMoney } = useFormatter();
   const editsByCampaignId = useStore(store, (state) => state.editsByCampaignId);
-  const hasActiveField = useStore(store, (state) => state.activeField !== null);
+  const isTyping = useStore(store, (state) => state.isTyping);
   const { filledRowCount, spendCents } = summariseLog({ rows, editsByCampaignId, schemas });
-  const rowCountText = hasActiveField ? rows.length : formatCountOf(rows.length, 'campaign');
+  const progressText = `${filledRowCount} of ${formatCountOf(rows.length, 'campaign')}`;
 
   return (
     <Row>
       <Column isFlexible>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {`${filledRowCount} of ${rowCountText}`}
+        <AppText variant="caption" color="textSecondary">
+          {isTyping ? formatDate(date) : progressText}
         </AppText>
-        <FittedText>{formatMoney(spendCents) + (hasActiveField ? '' : ' spend')}</FittedText>
+        <FittedText>{formatMoney(spendCents) + (isTyping ? '' : ' spend')}</FittedText>
       </Column>
-      {hasActiveField && (
+      {isTyping && (
         <Row gap="xs">
           <IconButton
             label="Previous field"
@@ -40,7 +40,7 @@ export function LogFooter({ store, rows, schemas, isPending, onMoveFocus, onSave
           />
         </Row>
       )}
-      <Column isFlexible={!hasActiveField}>
+      <Column isFlexible={!isTyping}>
         <Button label="Save day" isPending={isPending} onPress={onSave} />
       </Column>
     </Row>

@@ -17,10 +17,12 @@ export function useFieldFocus({ listRef, store, rows, showsAllFields }) {
   const pendingKeyRef = useRef(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      store.setState({ activeField: null }),
-    );
-    return () => subscription.remove();
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', () => store.setState({ isTyping: false })),
+      // Android can hide the keyboard without a blur, and then reopens it without a focus event.
+      Keyboard.addListener('keyboardDidShow', () => store.setState({ isTyping: true })),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [store]);
 
   function scrollToCard(campaignId) {
@@ -63,7 +65,7 @@ export function useFieldFocus({ listRef, store, rows, showsAllFields }) {
       if (field) {
         focusField(field);
       } else {
-        store.setState({ activeField: null });
+        store.setState({ isTyping: false });
         Keyboard.dismiss();
       }
     },

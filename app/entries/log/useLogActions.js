@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { requestChoice, showToast } from '@/context/feedbackStore';
@@ -72,6 +73,7 @@ export function useLogActions({ store, rows, schemas, date, onDateChange, onInva
 
   async function selectDate(nextDate) {
     if (nextDate === date || (isDirty && !(await resolveEdits()))) return;
+    Keyboard.dismiss();
     store.getState().resetEdits();
     onDateChange(nextDate);
   }

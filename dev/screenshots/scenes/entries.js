@@ -1,6 +1,7 @@
 import { failRepositoryMethod, pressButton, selectRadio, typeText } from '@/test/e2e/preview';
 
 const SAMPLE = { dataset: 'sample' };
+const SINGLE = { dataset: 'single' };
 const EXTREME = { dataset: 'extreme' };
 const LEADS = { dataset: 'leads', locale: 'de-DE' };
 
@@ -18,11 +19,21 @@ function createScene(name, options, optionLabel, interact) {
   };
 }
 
+/** Saves a week's spend from the open form, and opens its entry for today. */
+async function openBatchEntry(page) {
+  await typeText(page, 'Amount', '700.07');
+  await pressButton(page, 'Spread over dates');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Breakdown');
+  await pressButton(page, /^Thu, Mar 18: /);
+  await pressButton(page, /Spread$/);
+}
+
 export const entryScenes = [
   createScene('entry-spend', SAMPLE, 'Add spend', (page) => typeText(page, 'Amount', '265.00')),
   createScene('entry-no-campaign', undefined, 'Add spend'),
   createScene('entry-campaign-sheet', SAMPLE, 'Add spend', (page) =>
-    page.getByRole('button', { name: /^Campaign, / }).click(),
+    pressButton(page, /^Campaign, /),
   ),
   createScene('entry-result-errors', LEADS, 'Add result', async (page) => {
     await selectRadio(page, 'Sales');
@@ -34,16 +45,32 @@ export const entryScenes = [
     await typeText(page, 'Revenue', '999999999.00');
     await pressButton(page, 'Spread over dates');
   }),
-  createScene('entry-spread', { dataset: 'single' }, 'Add spend', async (page) => {
+  createScene('entry-spread', SINGLE, 'Add spend', async (page) => {
     await typeText(page, 'Amount', '1500');
     await selectRadio(page, 'Agency');
     await pressButton(page, 'Spread over dates');
     await selectRadio(page, 'This month');
   }),
-  createScene('entry-identical-save-error', { dataset: 'single' }, 'Add spend', async (page) => {
+  createScene('entry-edit-batch', SINGLE, 'Add spend', openBatchEntry),
+  createScene('entry-delete-batch', SINGLE, 'Add spend', async (page) => {
+    await openBatchEntry(page);
+    await pressButton(page, 'Delete entry');
+  }),
+  createScene('entry-identical-save-error', SINGLE, 'Add spend', async (page) => {
     await typeText(page, 'Amount', '100');
     await failRepositoryMethod(page, 'addEntries');
     await pressButton(page, 'Save');
+  }),
+  createScene('daily-log-several-entries', SINGLE, 'Add result', async (page) => {
+    await typeText(page, 'Quantity', '3');
+    await typeText(page, 'Revenue', '210.50');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Add figures');
+    await pressButton(page, 'Daily log');
+  }),
+  createScene('daily-log-unsaved', SINGLE, 'Daily log', async (page) => {
+    await typeText(page, 'Media spend, Spring sale', '120');
+    await selectRadio(page, 'Yesterday');
   }),
   createScene('daily-log', SAMPLE, 'Daily log', (page) =>
     selectRadio(page, 'Yesterday, has entries'),
@@ -57,7 +84,7 @@ export const entryScenes = [
   }),
   createScene('daily-log-leads', LEADS, 'Daily log'),
   createScene('daily-log-extreme', EXTREME, 'Daily log'),
-  createScene('daily-log-nothing-running', { dataset: 'single' }, 'Daily log', (page) =>
+  createScene('daily-log-nothing-running', SINGLE, 'Daily log', (page) =>
     selectRadio(page, 'Yesterday'),
   ),
 ];
