@@ -1,3 +1,5 @@
+import { calculateChannelMix } from '../channelShares';
+import { METRICS } from '../metrics';
 import { html } from './html';
 import { renderPacing, renderSignals } from './renderCards';
 import { renderKpis } from './renderKpis';
@@ -6,27 +8,32 @@ import { renderTotalsTable } from './renderTotalsTable';
 import { renderTrend } from './renderTrend';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+const LEADS_ONLY_METRIC_IDS = ['spend', 'conversions', 'cpa'];
 
 /** Returns a self-contained document for a result of loadReport. page is from getPageLayout. */
 export function buildReportHtml(report, { formatter, settings, page }) {
   const { channel, channels, campaigns } = report;
   const title = channel?.name ?? 'All channels';
-  const channelTable = { title: 'Channels', nameTitle: 'Channel', records: channels };
+  // Without revenue, a ROAS of 0.00 would tell the client of a leads business that it made a loss.
+  const { isLeadsOnly } = calculateChannelMix(campaigns, settings.conversionEvent);
+  const metricIds = isLeadsOnly ? LEADS_ONLY_METRIC_IDS : Object.keys(METRICS);
+  const channelTable = { title: 'Channels', nameTitle: 'Channel', records: channels, metricIds };
   const campaignTable = {
     title: 'Campaigns',
     nameTitle: 'Campaign',
     records: campaigns,
+    metricIds,
     showsChannelName: !channel,
   };
   const sections = [
     renderHeader(title, report, formatter),
-    renderKpis(report, formatter),
-    renderTrend(report, formatter),
+    renderKpis({ ...report, metricIds }, formatter),
+    renderTrend({ ...report, showsRevenue: !isLeadsOnly }, formatter),
     !channel && renderTotalsTable(channelTable, formatter),
     renderTotalsTable(campaignTable, formatter),
     renderPacing(report, formatter),
     renderSignals(report, formatter),
-    renderFooter(report, settings, formatter),
+    renderFooter({ ...report, isLeadsOnly }, settings, formatter),
   ];
 
   return String(
@@ -64,11 +71,11 @@ function renderHeader(title, { range, comparisonRange }, formatter) {
   </header>`;
 }
 
-function renderFooter({ today }, { currency, conversionEvent }, { formatDateAs }) {
+function renderFooter({ today, isLeadsOnly }, { currency, conversionEvent }, { formatDateAs }) {
   return html`<footer class="block row muted">
     <p>
-      Amounts in ${currency}. Conversions are ${conversionEvent}. ROAS = revenue ÷ spend. CPA =
-      spend ÷ conversions.
+      Amounts in ${currency}. Conversions are ${conversionEvent}. CPA = spend ÷ conversions.
+      ${!isLeadsOnly && 'ROAS = revenue ÷ spend.'}
     </p>
     <p class="fixed">Made with Spendlight on ${formatDateAs(today, 'monthDayYear')}</p>
   </footer>`;

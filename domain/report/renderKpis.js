@@ -17,15 +17,15 @@ const CHANGE_COLORS = {
   neutral: LIGHT_COLORS.textSecondary,
 };
 
-export function renderKpis({ totals, comparisonTotals }, formatter) {
-  const tiles = Object.entries(KPI_LABELS).map(([metricId, label]) => {
+export function renderKpis({ totals, comparisonTotals, metricIds }, formatter) {
+  const tiles = metricIds.map((metricId) => {
     const { getValue, unit } = METRICS[metricId];
     const value = getValue(totals);
     const previousValue = getValue(comparisonTotals);
     const change = calculateChange(value, previousValue);
     const previousText = formatter.formatValueShort(previousValue, unit);
     return html`<div class="kpi">
-      <p class="muted">${label}</p>
+      <p class="muted">${KPI_LABELS[metricId]}</p>
       <p class="value">${formatter.formatValueShort(value, unit)}</p>
       ${change !== null && renderChange(metricId, change, previousText, formatter)}
     </div>`;

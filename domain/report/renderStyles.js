@@ -22,7 +22,7 @@ export function renderStyles({ width, height, margin }) {
     .muted { color: ${COLORS.textSecondary}; font-weight: 400; }
     .row { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
     .block { break-inside: avoid; }
-    .heading { margin: 22px 0 8px; align-items: baseline; }
+    .heading { margin: 20px 0 8px; align-items: baseline; }
     .heading h2, .fixed { flex: none; }
     .dot { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 4px; }
     .badge { padding: 2px 9px; border-radius: 10px; font-size: 10px; font-weight: 700; white-space: nowrap; }
@@ -31,22 +31,23 @@ export function renderStyles({ width, height, margin }) {
     header .eyebrow { margin-bottom: 4px; color: ${COLORS.accent}; font-weight: 700; }
     header .details { color: ${COLORS.headerTextSecondary}; text-align: right; }
     header .range { color: ${COLORS.headerText}; font-size: 14px; font-weight: 700; }
-    footer { margin-top: 22px; padding-top: 8px; border-top: 1px solid ${COLORS.border}; font-size: 10px; }
+    footer { margin-top: 16px; padding-top: 8px; border-top: 1px solid ${COLORS.border}; font-size: 10px; }
 
     .kpis { display: flex; gap: 8px; margin-top: 12px; }
     .kpi { flex: 1 1 auto; padding: 12px; border-radius: 12px; background: ${COLORS.background}; font-size: 11px; white-space: nowrap; }
     .kpi .value { font-size: 22px; font-weight: 700; }
 
+    .legend { margin-left: 16px; }
     svg { display: block; width: 100%; }
 
     table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: ${TABLE_FONT_SIZE}px; font-variant-numeric: tabular-nums; }
-    th, td { padding: 5px ${CELL_PADDING}px; border-bottom: 1px solid ${COLORS.border}; text-align: right; }
+    th, td { padding: 4px ${CELL_PADDING}px; border-bottom: 1px solid ${COLORS.border}; text-align: right; }
     th { background: ${COLORS.background}; color: ${COLORS.textSecondary}; font-size: 10px; }
     th:first-child, td:first-child { text-align: left; }
     .total td { border-bottom: 0; font-weight: 700; }
 
     .cards { display: flex; gap: 8px; margin-bottom: 8px; }
-    .card { width: calc(50% - 4px); padding: 10px 12px; border: 1px solid ${COLORS.border}; border-radius: 12px; font-size: 11px; }
+    .card { width: calc(50% - 4px); padding: 9px 12px; border: 1px solid ${COLORS.border}; border-radius: 12px; font-size: 11px; }
     .card .title { align-items: flex-start; margin-bottom: 2px; }
     .track { position: relative; height: 8px; margin: 8px 0 6px; border-radius: 4px; background: ${COLORS.progressTrack}; }
     .fill { height: 8px; border-radius: 4px; }

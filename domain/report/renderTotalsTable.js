@@ -5,14 +5,20 @@ import { renderDot, renderSection, splitIntoChunks } from './renderSection';
 import { CELL_PADDING, TABLE_FONT_SIZE } from './renderStyles';
 
 // iOS does not repeat a table's header after a page break, so a long table is a run of short ones.
-const BLOCK_ROW_COUNT = 16;
-const MIN_COLUMN_WIDTH = 56;
+const BLOCK_ROW_COUNT = 18;
+const MIN_COLUMN_WIDTH = 72;
 
 /** records is channels or campaigns with their totals. A record's channelName follows its name. */
-export function renderTotalsTable({ title, nameTitle, records, showsChannelName }, formatter) {
+export function renderTotalsTable(
+  { title, nameTitle, records, metricIds, showsChannelName },
+  formatter,
+) {
   const totals = sumTotals(records);
-  const columns = Object.values(METRICS).map(({ label, unit, getValue }) => {
-    const formatCell = (record) => formatter.formatValue(getValue(record), unit);
+  const columns = metricIds.map((metricId) => {
+    const { label, unit, getValue } = METRICS[metricId];
+    // Amounts stay exact. Only an enormous ratio is abbreviated, to leave room for the name.
+    const format = unit === 'ratio' ? formatter.formatValueShort : formatter.formatValue;
+    const formatCell = (record) => format(getValue(record), unit);
     const width = getColumnWidth([label, ...[totals, ...records].map(formatCell)]);
     return { label, formatCell, width };
   });

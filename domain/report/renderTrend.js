@@ -12,7 +12,7 @@ import { renderDot, renderSection } from './renderSection';
 
 const { border, revenueSeries, spendSeries, textSecondary } = LIGHT_COLORS;
 const WIDTH = 700;
-const HEIGHT = 210;
+const HEIGHT = 240;
 const FONT_SIZE = 10;
 const LABEL_GAP = 8;
 const MAX_X_LABEL_COUNT = 8;
@@ -20,17 +20,20 @@ const MAX_DOTTED_BUCKET_COUNT = 31;
 const MAX_THICK_LINE_BUCKET_COUNT = 200;
 
 export function renderTrend(report, formatter) {
-  const caption = html`${renderDot(spendSeries)}Spend (left) &emsp;
-  ${renderDot(revenueSeries)}Revenue (right)`;
-  const hasPartialBucket = report.buckets.some((bucket) => bucket.isPartial);
+  const { buckets, granularity, showsRevenue } = report;
+  const legendItems = [
+    html`${renderDot(spendSeries)}Spend`,
+    showsRevenue && html`${renderDot(revenueSeries)}Revenue (right axis)`,
+    buckets.some((bucket) => bucket.isPartial) && `Dashed: partial ${granularity}`,
+  ];
   return renderSection({
-    title: `Trend by ${report.granularity}`,
-    caption: [caption, hasPartialBucket && html` &emsp; Dashed: partial ${report.granularity}`],
+    title: `Trend by ${granularity}`,
+    caption: legendItems.filter(Boolean).map((item) => html`<span class="legend">${item}</span>`),
     blocks: [renderChart(report, formatter)],
   });
 }
 
-function renderChart({ buckets, granularity }, formatter) {
+function renderChart({ buckets, granularity, showsRevenue }, formatter) {
   const { formatMoneyTick } = formatter;
   const { spendTicks, revenueTicks } = getTrendTicks(buckets);
   const tickLabels = [...spendTicks, ...revenueTicks].map(formatMoneyTick);
@@ -41,7 +44,13 @@ function renderChart({ buckets, granularity }, formatter) {
   const yAxes = gridlines.map(({ y, spendCents, revenueCents }) => [
     html`<path d="M${plot.left},${y}H${plot.right}" stroke="${border}" />`,
     renderLabel(formatMoneyTick(spendCents), [plot.left - LABEL_GAP, y], 'end', spendSeries),
-    renderLabel(formatMoneyTick(revenueCents), [plot.right + LABEL_GAP, y], 'start', revenueSeries),
+    showsRevenue &&
+      renderLabel(
+        formatMoneyTick(revenueCents),
+        [plot.right + LABEL_GAP, y],
+        'start',
+        revenueSeries,
+      ),
   ]);
   const xAxis = getLabelIndexes(buckets.length, MAX_X_LABEL_COUNT).map((index) => {
     const text = formatBucketTick(formatter, buckets, index, granularity);
@@ -51,7 +60,7 @@ function renderChart({ buckets, granularity }, formatter) {
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" font-size="${FONT_SIZE}">
     ${yAxes} ${xAxis}
     <path d="${revenue.areaPath}" fill="${revenueSeries}" fill-opacity="0.08" />
-    ${renderSeries(spend, spendSeries)} ${renderSeries(revenue, revenueSeries)}
+    ${renderSeries(spend, spendSeries)} ${showsRevenue && renderSeries(revenue, revenueSeries)}
   </svg>`;
 }
 

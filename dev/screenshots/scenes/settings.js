@@ -1,1 +1,82 @@
-export const settingsScenes = [];
+import { chooseFile } from '@/test/e2e/chooseFile';
+import { failRepositoryMethod, openTab, pressButton, selectRadio } from '@/test/e2e/preview';
+
+const SAMPLE = { dataset: 'sample' };
+const BACKUP_PATH = 'test/fixtures/backup-v1.json';
+
+async function pressSettingsRow(page, name) {
+  await openTab(page, 'Settings');
+  await pressButton(page, name);
+}
+
+async function chooseBackup(page, file = BACKUP_PATH) {
+  await pressSettingsRow(page, 'Import a backup');
+  await chooseFile(page, file);
+}
+
+export const settingsScenes = [
+  { name: 'settings', options: SAMPLE, open: (page) => openTab(page, 'Settings') },
+  {
+    name: 'settings-currency-dialog',
+    options: { dataset: 'leads', locale: 'de-DE' },
+    async open(page) {
+      await openTab(page, 'Settings');
+      await page.getByRole('combobox', { name: 'Currency' }).selectOption('CHF');
+    },
+  },
+  {
+    name: 'settings-erase-dialog',
+    options: SAMPLE,
+    open: (page) => pressSettingsRow(page, 'Erase all data'),
+  },
+  {
+    name: 'settings-calculations',
+    options: { dataset: 'single' },
+    open: (page) => pressSettingsRow(page, 'How figures are calculated'),
+  },
+  { name: 'restore', open: (page) => pressButton(page, 'Restore a backup') },
+  {
+    name: 'restore-first-use',
+    async open(page) {
+      await pressButton(page, 'Restore a backup');
+      await chooseFile(page, BACKUP_PATH);
+    },
+  },
+  { name: 'restore-summary', options: SAMPLE, open: chooseBackup },
+  {
+    name: 'restore-invalid-file',
+    options: { dataset: 'single' },
+    open: (page) => chooseBackup(page, 'package.json'),
+  },
+  {
+    name: 'restore-progress',
+    options: { dataset: 'single' },
+    async open(page) {
+      await chooseBackup(page);
+      await page.evaluate(() => {
+        globalThis.previewRepository.replaceAllRecords = (records, { onProgress }) =>
+          new Promise(() => onProgress(0.4));
+      });
+      await pressButton(page, 'Import');
+    },
+  },
+  { name: 'report', options: SAMPLE, open: (page) => pressButton(page, 'Share report') },
+  {
+    name: 'report-empty-range',
+    options: { dataset: 'single' },
+    async open(page) {
+      await selectRadio(page, '7d');
+      await pressButton(page, 'Previous period');
+      await pressButton(page, 'Share report');
+    },
+  },
+  {
+    name: 'report-error',
+    options: SAMPLE,
+    async open(page) {
+      await pressButton(page, 'Share report');
+      await failRepositoryMethod(page, 'getTotalsByBucketKey');
+      await pressButton(page, 'CSV spreadsheet');
+    },
+  },
+];
