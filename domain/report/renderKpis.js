@@ -1,6 +1,6 @@
 import { LIGHT_COLORS } from '@/constants/theme';
 
-import { calculateChange, classifyChange, METRICS } from '../metrics';
+import { calculateChange, classifyChange, METRICS, roundChange } from '../metrics';
 import { html } from './html';
 
 const KPI_LABELS = {
@@ -22,7 +22,7 @@ export function renderKpis({ totals, comparisonTotals, metricIds }, formatter) {
     const { getValue, unit } = METRICS[metricId];
     const value = getValue(totals);
     const previousValue = getValue(comparisonTotals);
-    const change = calculateChange(value, previousValue);
+    const change = roundChange(calculateChange(value, previousValue));
     const previousText = formatter.formatValueShort(previousValue, unit);
     return html`<div class="kpi">
       <p class="muted">${KPI_LABELS[metricId]}</p>
