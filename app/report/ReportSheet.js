@@ -18,14 +18,14 @@ export function ReportSheet({ channelId, onClose }) {
   const { formatRange } = useFormatter();
   const params = { ...useOverviewParams(), channelId };
   const { range, granularity, today } = params;
-  const query = useRepositoryQuery(loadReportScope, { channelId, range });
-  const { channel, hasEntries } = query.data ?? {};
+  const query = useRepositoryQuery(loadReportScope, { channelId });
+  const channel = query.data?.channel;
   const { shareReport, cancel, pendingFormat, progress, hasFailed } = useReportSharing({
     params,
     channel,
     onShared: onClose,
   });
-  const isDisabled = !hasEntries || Boolean(pendingFormat);
+  const isDisabled = !query.data || Boolean(pendingFormat);
   const lastSections = containsDate(range, today) ? ', pacing and signals' : ' and pacing';
 
   function handleClose() {
@@ -50,12 +50,6 @@ export function ReportSheet({ channelId, onClose }) {
         {query.data && <Badge icon="grid-outline" label={channel?.name ?? 'All channels'} />}
       </Row>
       {query.error && <QueryStatus query={query} />}
-      {hasEntries === false && (
-        <Notice
-          tone="warning"
-          message="Nothing to report in this range. Close this and choose other dates."
-        />
-      )}
       <ListRow
         aria-label="PDF report"
         leading={<IconTile icon="document-text" tone="spend" size={48} />}

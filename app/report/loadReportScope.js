@@ -1,6 +1,6 @@
-/** Returns { channel, scope, hasEntries }. A null or deleted channelId means all channels. */
-export async function loadReportScope(repository, { channelId, range }) {
+/** Returns { channel, scope }. A null or deleted channelId means all channels. */
+export async function loadReportScope(repository, { channelId }) {
   const channel = channelId ? await repository.getChannel(channelId) : null;
   const scope = channel && { targetType: 'channel', targetId: channel.id };
-  return { channel, scope, hasEntries: await repository.hasEntries({ scope, range }) };
+  return { channel, scope };
 }

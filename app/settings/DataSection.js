@@ -30,7 +30,7 @@ export function DataSection({ counts }) {
           aria-label="Import a backup"
           leading={<IconTile icon="download-outline" tone="info" />}
           title="Import a backup"
-          subtitle="Replaces what is on this phone"
+          subtitle="Replaces your current data"
           hasChevron
           onPress={() => navigation.navigate('Restore')}
         />
@@ -43,7 +43,7 @@ export function DataSection({ counts }) {
           onPress={requestErasure}
         />
       </RowGroup>
-      <Notice message="There is no account to recover your data from. Export regularly, and keep the file somewhere other than this phone." />
+      <Notice message="There is no account to restore from. Export regularly and keep the file somewhere safe." />
       {isPreparing && <ProgressDialog label="Preparing your backup" progress={progress} />}
       {isErasing && <ProgressDialog label="Erasing your data" />}
     </>

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
@@ -42,12 +45,18 @@ function FileErrorState({ error }) {
   const cause = isInvalid
     ? error.reason[0].toUpperCase() + error.reason.slice(1)
     : 'If it is in cloud storage, download it to this phone first';
+  const title = isInvalid ? 'File not recognised' : 'Could not open the file';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${cause}`);
+  }, [title, cause]);
+
   return (
     <EmptyState
       icon="document-text-outline"
       badgeIcon="alert"
       tone="danger"
-      title={isInvalid ? 'File not recognised' : 'Could not open the file'}
+      title={title}
       message={`${cause}.\nNothing was changed.`}
     />
   );

@@ -1,3 +1,4 @@
+import { CHANNEL_LABELS } from '@/domain/channelShares';
 import { PACING_STATUSES } from '@/domain/pacing';
 
 /** The content of CalculationsScreen. A term with a tone is shown as the badge that it explains. */
@@ -8,7 +9,7 @@ export const CALCULATION_SECTIONS = [
       { label: 'Spend', text: 'All media, creative and agency costs dated in the range.' },
       { label: 'Revenue', text: 'The revenue of all sales entries dated in the range.' },
       { label: 'Conversions', text: 'Sales or leads, whichever is your conversion event.' },
-      { label: 'ROAS', text: 'Revenue ÷ spend. Under 1, a channel is below break-even.' },
+      { label: 'ROAS', text: 'Revenue ÷ spend.' },
       { label: 'CPA', text: 'Spend ÷ conversions.' },
       { label: 'CTR', text: 'Clicks ÷ impressions.' },
       {
@@ -38,9 +39,16 @@ export const CALCULATION_SECTIONS = [
   {
     title: 'Channels',
     terms: [
-      { label: 'Profit engine', text: 'Its share of revenue is greater than its share of spend.' },
-      { label: 'Cost centre', text: 'Its share of revenue is no greater than its share of spend.' },
-      { label: 'No activity', text: 'It has no spend and no revenue in the range.' },
+      {
+        ...CHANNEL_LABELS.profitEngine,
+        text: 'Its share of revenue is greater than its share of spend.',
+      },
+      {
+        ...CHANNEL_LABELS.costCentre,
+        text: 'Its share of revenue is no greater than its share of spend.',
+      },
+      { ...CHANNEL_LABELS.belowBreakEven, text: 'Its ROAS is under 1.' },
+      { ...CHANNEL_LABELS.noActivity, text: 'It has no spend and no revenue in the range.' },
     ],
     note: 'If you count leads and record no revenue, channels show share of leads and cost per lead instead.',
   },

@@ -28,12 +28,12 @@ export function buildReportHtml(report, { formatter, settings, page }) {
   const sections = [
     renderHeader(title, report, formatter),
     renderKpis({ ...report, metricIds }, formatter),
+    renderNotes({ ...report, isLeadsOnly }, settings, formatter),
     renderTrend({ ...report, showsRevenue: !isLeadsOnly }, formatter),
     !channel && renderTotalsTable(channelTable, formatter),
     renderTotalsTable(campaignTable, formatter),
     renderPacing(report, formatter),
     renderSignals(report, formatter),
-    renderFooter({ ...report, isLeadsOnly }, settings, formatter),
   ];
 
   return String(
@@ -71,12 +71,13 @@ function renderHeader(title, { range, comparisonRange }, formatter) {
   </header>`;
 }
 
-function renderFooter({ today, isLeadsOnly }, { currency, conversionEvent }, { formatDateAs }) {
-  return html`<footer class="block row muted">
+// The notes follow the KPIs, because at the end they could fill a page of their own.
+function renderNotes({ today, isLeadsOnly }, { currency, conversionEvent }, { formatDateAs }) {
+  return html`<div class="notes row muted">
     <p>
       Amounts in ${currency}. Conversions are ${conversionEvent}. CPA = spend ÷ conversions.
       ${!isLeadsOnly && 'ROAS = revenue ÷ spend.'}
     </p>
     <p class="fixed">Made with Spendlight on ${formatDateAs(today, 'monthDayYear')}</p>
-  </footer>`;
+  </div>`;
 }

@@ -31,7 +31,7 @@ export function renderStyles({ width, height, margin }) {
     header .eyebrow { margin-bottom: 4px; color: ${COLORS.accent}; font-weight: 700; }
     header .details { color: ${COLORS.headerTextSecondary}; text-align: right; }
     header .range { color: ${COLORS.headerText}; font-size: 14px; font-weight: 700; }
-    footer { margin-top: 16px; padding-top: 8px; border-top: 1px solid ${COLORS.border}; font-size: 10px; }
+    .notes { margin-top: 8px; font-size: 10px; }
 
     .kpis { display: flex; gap: 8px; margin-top: 12px; }
     .kpi { flex: 1 1 auto; padding: 12px; border-radius: 12px; background: ${COLORS.background}; font-size: 11px; white-space: nowrap; }

@@ -5,7 +5,7 @@ import { renderDot, renderSection, splitIntoChunks } from './renderSection';
 import { CELL_PADDING, TABLE_FONT_SIZE } from './renderStyles';
 
 // iOS does not repeat a table's header after a page break, so a long table is a run of short ones.
-const BLOCK_ROW_COUNT = 18;
+const BLOCK_ROW_COUNT = 17;
 const MIN_COLUMN_WIDTH = 72;
 
 /** records is channels or campaigns with their totals. A record's channelName follows its name. */

@@ -1,5 +1,5 @@
 import { chooseFile } from '@/test/e2e/chooseFile';
-import { failRepositoryMethod, openTab, pressButton, selectRadio } from '@/test/e2e/preview';
+import { failRepositoryMethod, openTab, pressButton } from '@/test/e2e/preview';
 
 const SAMPLE = { dataset: 'sample' };
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -12,6 +12,14 @@ async function pressSettingsRow(page, name) {
 async function chooseBackup(page, file = BACKUP_PATH) {
   await pressSettingsRow(page, 'Import a backup');
   await chooseFile(page, file);
+}
+
+/** Makes the repository method methodName stay pending, after reporting 40% if it has onProgress. */
+function suspendRepositoryMethod(page, methodName) {
+  return page.evaluate((name) => {
+    globalThis.previewRepository[name] = (_, options) =>
+      new Promise(() => options?.onProgress(0.4));
+  }, methodName);
 }
 
 export const settingsScenes = [
@@ -53,21 +61,18 @@ export const settingsScenes = [
     options: { dataset: 'single' },
     async open(page) {
       await chooseBackup(page);
-      await page.evaluate(() => {
-        globalThis.previewRepository.replaceAllRecords = (records, { onProgress }) =>
-          new Promise(() => onProgress(0.4));
-      });
+      await suspendRepositoryMethod(page, 'replaceAllRecords');
       await pressButton(page, 'Import');
     },
   },
   { name: 'report', options: SAMPLE, open: (page) => pressButton(page, 'Share report') },
   {
-    name: 'report-empty-range',
-    options: { dataset: 'single' },
+    name: 'report-progress',
+    options: { dataset: 'extreme' },
     async open(page) {
-      await selectRadio(page, '7d');
-      await pressButton(page, 'Previous period');
       await pressButton(page, 'Share report');
+      await suspendRepositoryMethod(page, 'getTotalsByBucketKey');
+      await pressButton(page, 'CSV spreadsheet');
     },
   },
   {
