@@ -63,7 +63,7 @@ export function ReportSheet({ channelId, onClose }) {
         aria-label="CSV spreadsheet"
         leading={<IconTile icon="grid" tone="success" size={48} />}
         title="CSV spreadsheet"
-        subtitle={`Exact figures, one row per campaign and ${granularity}`}
+        subtitle={`One row per campaign and ${granularity}`}
         hasChevron
         disabled={isDisabled}
         onPress={() => shareReport('csv')}
