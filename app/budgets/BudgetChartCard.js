@@ -18,9 +18,10 @@ import { useTheme } from '@/hooks/useTheme';
 const HEIGHT = 184;
 const MARKER_RADIUS = 4.5;
 
-// In drawing order. Each key is a series of createBudgetSeries.
+// Each key is a series of createBudgetSeries. The plan is a wide band, so that it stays visible
+// under spend that follows it closely.
 const LINES = [
-  { key: 'planned', label: 'Planned', color: 'textSecondary', width: 1.5 },
+  { key: 'planned', label: 'Planned', color: 'textSecondary', width: 6, opacity: 0.3 },
   { key: 'actual', label: 'Actual', color: 'spendSeries', width: 2.5 },
   { key: 'projected', label: 'Projected', color: 'spendSeries', width: 2.5, dashArray: '2 6' },
 ];
@@ -46,7 +47,7 @@ export function BudgetChartCard({ budget, spendByDate }) {
         {lines.map((line) => (
           <Row key={line.key} gap="xs">
             <Svg width={22} height={6} aria-hidden>
-              <SeriesPath line={line} path="M2 3H20" />
+              <SeriesPath line={line} path="M3 3H19" />
             </Svg>
             <AppText variant="caption" color="textSecondary">
               {line.label}
@@ -115,7 +116,7 @@ function BudgetPlot({ budget, series, lines }) {
   );
 }
 
-function SeriesPath({ line: { color, width, dashArray }, path }) {
+function SeriesPath({ line: { color, width, opacity, dashArray }, path }) {
   const { colors } = useTheme();
   return (
     <Path
@@ -123,6 +124,7 @@ function SeriesPath({ line: { color, width, dashArray }, path }) {
       fill="none"
       stroke={colors[color]}
       strokeWidth={width}
+      strokeOpacity={opacity}
       strokeDasharray={dashArray}
       strokeLinecap="round"
       strokeLinejoin="round"

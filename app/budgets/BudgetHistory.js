@@ -62,13 +62,18 @@ function BudgetRow({ budget }) {
       ? `${amountText} planned`
       : `${formatMoneyShort(actualCents)} of ${amountText} · ${formatPercent(utilisation)}`;
 
+  function openBudget() {
+    // push also works from another budget's screen. The focus check ignores a second tap.
+    if (navigation.isFocused()) navigation.push('Budget', { id: budget.id });
+  }
+
   return (
     <ListRow
       aria-label={`${title}, ${subtitle}, ${PACING_STATUSES[status].label}`}
       title={title}
       subtitle={subtitle}
       trailing={<PacingBadge status={status} />}
-      onPress={() => navigation.push('Budget', { id: budget.id })}
+      onPress={openBudget}
     />
   );
 }

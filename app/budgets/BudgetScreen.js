@@ -20,9 +20,9 @@ import { popDeletedRoutes } from '../navigation/popDeletedRoutes';
 import { openTarget } from '../navigation/targets';
 
 const PHASE_TITLES = {
-  upcoming: 'Upcoming budget',
-  running: 'Current budget',
-  ended: 'Past budget',
+  upcoming: 'Upcoming',
+  running: 'This period',
+  ended: 'Ended',
 };
 
 export function BudgetScreen({ navigation, route: { params } }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -59,6 +59,13 @@ function CampaignForm({ title, params, data }) {
     },
     schema: createCampaignFormSchema({ channels, budgetSchema: budgetFields.schema }),
   });
+
+  // Deleting the channel from the channel field can reassign the stored campaign.
+  const storedChannelId = data.campaign?.channelId;
+  const selectChannel = useEffectEvent((channelId) => form.setValues({ channelId }));
+  useEffect(() => {
+    if (storedChannelId) selectChannel(storedChannelId);
+  }, [storedChannelId]);
 
   async function saveCampaign({ budget, ...fields }) {
     const budgetChange = await budgetFields.confirmChange(budget);

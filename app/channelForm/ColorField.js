@@ -18,18 +18,18 @@ export function ColorField({ label, value, onChange }) {
   return (
     <Field label={label}>
       <Row wraps role="radiogroup" aria-label={label} style={styles.swatches}>
-        {CHANNEL_COLORS.map((option) => {
-          const isSelected = option.value === value.toUpperCase();
+        {CHANNEL_COLORS.map(({ value: color, label: colorName }) => {
+          const isSelected = color === value.toUpperCase();
           return (
             <Touchable
-              key={option.value}
+              key={color}
               role="radio"
-              aria-label={option.label}
+              aria-label={colorName}
               aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => onChange(color)}
               style={[styles.center, styles.target, { width }]}
             >
-              <View style={[styles.center, styles.swatch, { backgroundColor: option.value }]}>
+              <View style={[styles.center, styles.swatch, { backgroundColor: color }]}>
                 {isSelected && <Icon name="checkmark" size={22} color="headerText" />}
               </View>
             </Touchable>

@@ -8,8 +8,8 @@ import { useFormatter } from '@/hooks/useEnvironment';
 
 import { getChannelOption } from './getChannelOption';
 
-const MOVE_ACTION = { value: 'move', label: 'Move to another channel', variant: 'primary' };
-const DELETE_ACTION = { value: 'delete', label: 'Delete everything', variant: 'danger' };
+const MOVE_ACTION = { value: 'move', label: 'Move campaigns', variant: 'primary' };
+const DELETE_ACTION = { value: 'delete', label: 'Delete campaigns too', variant: 'danger' };
 
 /**
  * Asks what becomes of the channel's campaigns, then calls onDelete({ write, deletedRecords }),
@@ -36,8 +36,8 @@ export function DeleteChannelButton({ channel, otherChannels, dependents, onDele
     const canMove = otherChannels.length > 0;
     const counts = { campaignCount: campaigns.length, entryCount, budgetCount: allBudgets.length };
     const advice = canMove
-      ? `To keep its ${campaignsText}, choose another channel.`
-      : `To keep its ${campaignsText}, add another channel first.`;
+      ? 'To keep campaigns and their entries, move them to another channel.'
+      : 'To keep campaigns and their entries, first add another channel to move them to.';
     const choice = await requestChoice({
       title,
       message: `${describeDependents(counts, formatter)}\n\n${advice}`,

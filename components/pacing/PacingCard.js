@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { getPeriodRange } from '@/domain/dates';
 import {
   describeBudgetOutlook,
@@ -9,6 +11,7 @@ import { useFormatter } from '@/hooks/useEnvironment';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Stat } from '../Stat';
 import { PacingBadge } from './PacingBadge';
@@ -26,7 +29,12 @@ export function PacingCard({ budget, title = 'Budget', onPress }) {
     <Card onPress={onPress} testID="pacing-card">
       <Row>
         <Column isFlexible>
-          <AppText variant="section">{title}</AppText>
+          <Row gap="xs">
+            <AppText variant="section" style={styles.title}>
+              {title}
+            </AppText>
+            {onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />}
+          </Row>
           <AppText variant="caption" color="textSecondary">
             {isRunning ? `${rangeText} · ${describeBudgetProgress(budget, formatter)}` : rangeText}
           </AppText>
@@ -74,3 +82,7 @@ function ForecastStats({ pacing: { expectedCents, projectedCents, dailyAllowance
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

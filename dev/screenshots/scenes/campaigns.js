@@ -105,6 +105,7 @@ export const campaignScenes = [
     },
   },
   { name: 'budget', options: SAMPLE, open: (page) => openBudget(page, 'Spring sale') },
+  { name: 'budget-upcoming', options: SAMPLE, open: (page) => openBudget(page, 'New collection') },
   { name: 'budget-extreme', options: EXTREME, open: (page) => openBudget(page, 'End of season') },
   {
     name: 'budget-ended',
