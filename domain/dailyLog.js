@@ -3,7 +3,7 @@
 import { RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
 
 import { isCampaignRunningOn } from './campaigns';
-import { addDays, countDays, getEarlierDate, getTrailingRange } from './dates';
+import { addDays, getEarlierDate, getTrailingRange } from './dates';
 import { getMaximumEntryDate } from './fieldSchemas';
 import { sumBy } from './metrics';
 import { compareByName } from './names';
@@ -99,10 +99,9 @@ export function findAdjacentField({ rows, getFieldIds, field, step }) {
   return fields[index + step] ?? null;
 }
 
-/** Returns the page of the day strip that contains date. Pages are counted from today's. */
+/** Returns the dates around date. They end at today, unless date itself is in the future. */
 export function getDayStripRange(date, today) {
-  const dayOffset = countDays({ startDate: today, endDate: date }) - 1;
-  const pageEndOffset = Math.ceil(dayOffset / STRIP_DAY_COUNT) * STRIP_DAY_COUNT;
-  const endDate = getEarlierDate(addDays(today, pageEndOffset), getMaximumEntryDate(today));
+  const latestDate = date > today ? getMaximumEntryDate(today) : today;
+  const endDate = getEarlierDate(addDays(date, STRIP_DAY_COUNT / 2), latestDate);
   return getTrailingRange(endDate, STRIP_DAY_COUNT);
 }

@@ -21,6 +21,13 @@ export function hasIdenticalEntries(entries, storedEntries) {
   );
 }
 
+/** An entry leaves its batch when its campaign or result type changes, which a batch shares. */
+export function applyEntryChanges(entry, changes) {
+  const nextEntry = { ...entry, ...changes };
+  const staysInBatch = nextEntry.campaignId === entry.campaignId && nextEntry.type === entry.type;
+  return staysInBatch ? nextEntry : { ...nextEntry, batchId: null };
+}
+
 /** Returns the range from the first to the last of entries, which are in date order. */
 export function getEntriesRange(entries) {
   return { startDate: entries[0].date, endDate: entries.at(-1).date };

@@ -1,4 +1,4 @@
-import { groupEntriesByFigure, hasIdenticalEntries } from './entries';
+import { applyEntryChanges, groupEntriesByFigure, hasIdenticalEntries } from './entries';
 
 const draft = { campaignId: 'a', date: '2027-03-18', category: 'media', amountCents: 100 };
 const storedEntry = { ...draft, id: 'stored', note: 'Invoice 7' };
@@ -26,6 +26,16 @@ describe('hasIdenticalEntries', () => {
 
     expect(hasIdenticalEntries(entries, [storedEntry])).toBe(false);
   });
+});
+
+test.each([
+  [{ quantity: 9 }, 'batch'],
+  [{ campaignId: 'b' }, null],
+  [{ type: 'leads' }, null],
+])('applyEntryChanges with %j gives the batchId %p', (changes, batchId) => {
+  const entry = { campaignId: 'a', type: 'sales', quantity: 1, batchId: 'batch' };
+
+  expect(applyEntryChanges(entry, changes)).toMatchObject({ ...changes, batchId });
 });
 
 test('groupEntriesByFigure groups consecutive entries with equal figures', () => {

@@ -6,7 +6,7 @@ import { TODAY } from '../builders';
 import { openPreview, pressButton, selectRadio, test, typeText } from './preview';
 
 const RUNNING_CAMPAIGN_COUNT = 9;
-// The sample ends on TODAY, so this date has no entries.
+// The sample's daily figures end on TODAY, and openSample deletes this date's scheduled fee.
 const EMPTY_DATE = addDays(TODAY, 1);
 
 /** Counts the pointer presses that reach the page from now on, whichever helper causes them. */
@@ -32,14 +32,17 @@ function listStoredEntries(page, date) {
   return page.evaluate((filter) => globalThis.previewRepository.listEntries(filter), { range });
 }
 
-/** Loads the sample, and restarts the app on the day after EMPTY_DATE. */
-async function openSampleAfterEmptyDate(page) {
+async function openSample(page) {
   await openPreview(page, { dataset: 'sample' });
-  await openPreview(page, { today: addDays(EMPTY_DATE, 1) });
+  const deletedEntries = await listStoredEntries(page, EMPTY_DATE);
+  await page.evaluate((changes) => globalThis.previewRepository.writeEntries(changes), {
+    deletedEntries,
+  });
 }
 
 test('logs yesterday for 9 campaigns in at most 60 taps', async ({ page }) => {
-  await openSampleAfterEmptyDate(page);
+  await openSample(page);
+  await openPreview(page, { today: addDays(EMPTY_DATE, 1) });
   const getTapCount = await startTapCounter(page);
 
   await openAddMenuOption(page, 'Daily log');
@@ -78,7 +81,7 @@ test('logs yesterday for 9 campaigns in at most 60 taps', async ({ page }) => {
 });
 
 test('adds spend to the last-used campaign in at most 3 taps after a restart', async ({ page }) => {
-  await openPreview(page, { dataset: 'sample' });
+  await openSample(page);
   await openAddMenuOption(page, 'Add spend');
   await pressButton(page, /^Campaign, /);
   await selectRadio(page, 'Brand terms');
@@ -108,7 +111,6 @@ test.describe('with 100 campaigns', () => {
   test.beforeEach(async ({ page }) => {
     await openPreview(page, { dataset: 'wide' });
     await openAddMenuOption(page, 'Daily log');
-    await page.getByRole('textbox').first().click();
   });
 
   /** Presses Enter until the last field, and waits each time for a new, visible focused input. */
@@ -124,6 +126,7 @@ test.describe('with 100 campaigns', () => {
 
   test('moves the focus through every field while few are mounted', async ({ page }) => {
     test.slow();
+    await page.getByRole('textbox').first().click();
 
     await moveToLastField(page);
 
@@ -132,9 +135,13 @@ test.describe('with 100 campaigns', () => {
   });
 
   test('returns to an invalid field whose card is unmounted', async ({ page }) => {
-    const label = await page.getByRole('textbox').first().getAttribute('aria-label');
+    // The list never unmounts its first cards.
+    const label = await page
+      .getByRole('textbox', { name: /^Media spend/ })
+      .nth(9)
+      .getAttribute('aria-label');
+    await getInput(page, label).click();
     await typeText(page, label, '1.234');
-    await page.getByRole('textbox').nth(3).click();
     await expect(async () => {
       await page.mouse.wheel(0, 2000);
       await expect(getInput(page, label)).toHaveCount(0, { timeout: 300 });

@@ -9,10 +9,10 @@ import { Row } from '@/components/Stack';
 import { RESULT_TYPES } from '@/constants/options';
 import { FONTS, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useEnvironment';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useFittedFontSize } from '../useFittedFontSize';
-
+const FONT_SIZE_LIMITS = { maxFontSize: TEXT_VARIANTS.display.fontSize, minFontSize: 10 };
 const PREFIX_SCALE = 0.6;
 
 /** The form's figures in large type. inputRef receives the first input, which has focus. */
@@ -61,7 +61,7 @@ function FigureField({ inputRef, label, prefix = '', hint, error, onChange, ...i
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const text = inputProps.value || inputProps.placeholder;
-  const [fontSize, handleLayout] = useFittedFontSize(prefix + text, TEXT_VARIANTS.display.fontSize);
+  const [fontSize, handleLayout] = useFittedFontSize(prefix + text, FONT_SIZE_LIMITS);
   const restingColor = isFocused ? 'primary' : 'textSecondary';
 
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { requestChoice, showToast } from '@/context/feedbackStore';
-import { getEntriesRange } from '@/domain/entries';
+import { applyEntryChanges, getEntriesRange } from '@/domain/entries';
 import { clearTextValues } from '@/domain/entryForm';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
@@ -27,7 +27,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
     return form.submit(async (entries) => {
       const { isSuccess } = await mutate((repository) =>
         entry
-          ? repository.writeEntries({ savedEntries: [{ ...entry, ...entries[0] }] })
+          ? repository.writeEntries({ savedEntries: [applyEntryChanges(entry, entries[0])] })
           : repository.addEntries(entries),
       );
       if (!isSuccess) return;
@@ -81,7 +81,7 @@ function requestDeletedEntries(entry, batchEntries, formatter) {
   const totalText = describeEntriesTotal(batchEntries, formatter);
   const rangeText = formatter.formatRange(getEntriesRange(batchEntries));
   return requestChoice({
-    title: 'Delete this day or all of them?',
+    title: 'Delete one day or all?',
     message: `This entry is part of ${totalText} spread over ${rangeText}.`,
     actions: [
       { value: [entry], label: 'Delete this day only', variant: 'danger' },

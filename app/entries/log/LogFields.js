@@ -12,11 +12,10 @@ import { Touchable } from '@/components/Touchable';
 import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { getStoredValue, listFieldEntries, LOG_FIELDS } from '@/domain/dailyLog';
 import { useFormatter } from '@/hooks/useEnvironment';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useFittedFontSize } from '../useFittedFontSize';
-
-const INPUT_FONT_SIZE = 16;
+const FONT_SIZE_LIMITS = { maxFontSize: 16, minFontSize: 10 };
 const EMPTY_TEXT = '–';
 // An iOS number pad has no return key, so React Native would add a second toolbar for the hint.
 const ENTER_KEY_HINT = Platform.OS === 'ios' ? undefined : 'next';
@@ -38,7 +37,7 @@ export function LogInput({ row, fieldId, editedText, hasError, store, focus }) {
   const controlStyle = useControlStyle({ hasError, isFocused });
   const field = { campaignId: row.campaign.id, fieldId };
   const text = editedText ?? formatStoredText(row, fieldId, formatter);
-  const [fontSize, handleLayout] = useFittedFontSize(text, INPUT_FONT_SIZE);
+  const [fontSize, handleLayout] = useFittedFontSize(text, FONT_SIZE_LIMITS);
 
   function handleFocus() {
     setIsFocused(true);
@@ -50,6 +49,7 @@ export function LogInput({ row, fieldId, editedText, hasError, store, focus }) {
       <AppTextInput
         ref={(input) => focus.registerInput(field, input)}
         aria-label={getFieldLabel(row, fieldId)}
+        accessibilityHint={row.campaign.channelName}
         value={text}
         placeholder={isFocused ? '' : EMPTY_TEXT}
         inputMode={LOG_FIELDS[fieldId].unit === 'money' ? 'decimal' : 'numeric'}

@@ -13,7 +13,7 @@ function createScene(name, options, optionLabel, interact) {
     async open(page) {
       if (!options) await pressButton(page, 'Skip for now');
       await pressButton(page, 'Add figures');
-      await page.getByRole('dialog').getByRole('button', { name: optionLabel }).click();
+      await pressButton(page, optionLabel);
       await interact?.(page);
     },
   };
