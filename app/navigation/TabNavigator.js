@@ -31,7 +31,9 @@ export function TabNavigator() {
       fontFamily: FONTS.medium,
       fontSize: 11,
       lineHeight: 14,
+      // The label extends into the tab's padding, so that it fits at a width of 320 points.
       marginHorizontal: -5,
+      maxWidth: 72,
     },
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
   };
