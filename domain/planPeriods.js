@@ -2,7 +2,6 @@
 import { getMonthPeriod } from './budgetForm';
 import { getNextPeriod } from './budgets';
 import { getMonthRange, getQuarterStartDate } from './dates';
-import { getBudgetPhase } from './pacing';
 
 function getNextQuarterPeriod(today) {
   const { startDate, endDate } = getMonthRange(getQuarterStartDate(today), 3);
@@ -27,9 +26,9 @@ export function isPeriodExpired({ periodEnd }, today) {
   return periodEnd <= today;
 }
 
-/** Returns 'draft' or 'expired' for a draft, and the phase of its budgets for an applied plan. */
+/** Returns 'draft' or 'expired' for a draft, and 'applied' or 'ended' for an applied plan. */
 export function getPlanState(plan, today) {
-  if (plan.status === 'applied') return getBudgetPhase(plan, today);
+  if (plan.status === 'applied') return plan.periodEnd < today ? 'ended' : 'applied';
   return isPeriodExpired(plan, today) ? 'expired' : 'draft';
 }
 

@@ -2,7 +2,7 @@
 import { joinPhrases } from './budgetText';
 import { getPeriodRange } from './dates';
 import { getBudgetPhase } from './pacing';
-import { hasAmount, listExceededRows } from './planRows';
+import { calculatePlanTotalCents, hasAmount, listExceededRows } from './planRows';
 
 const MAX_LISTED_NAME_COUNT = 5;
 
@@ -34,10 +34,16 @@ export function describeEmptyRows(emptyRowCount, { formatCountOf }) {
 }
 
 export function describeApplication({ plan, rows, replacedBudgets }, formatter) {
-  const { formatCount, formatCountOf, formatRange } = formatter;
+  const { formatCountOf, formatMoney, formatRange } = formatter;
   const countText = formatCountOf(rows.filter(hasAmount).length, 'budget');
-  const replacedText = replacedBudgets.length === 0 ? 'none' : formatCount(replacedBudgets.length);
-  return `Sets ${countText} for ${formatRange(getPeriodRange(plan))} and replaces ${replacedText}. After this the plan cannot be edited.`;
+  const totalText = formatMoney(calculatePlanTotalCents(rows));
+  return [
+    `Sets ${countText} for ${formatRange(getPeriodRange(plan))}, ${totalText} in total.`,
+    replacedBudgets.length === 0
+      ? 'Nothing is replaced.'
+      : `Replaces ${formatCountOf(replacedBudgets.length, 'existing budget')}.`,
+    'An applied plan cannot be edited.',
+  ].join(' ');
 }
 
 /** Returns what to check before applying, possibly nothing. */

@@ -9,18 +9,30 @@ import { SPACING } from '@/constants/theme';
 import { isChannel } from '@/domain/planTargets';
 import { describeUnassigned } from '@/domain/planText';
 import { getEfficiencyMetricId } from '@/domain/projection';
+import { estimateTextWidth } from '@/domain/textWidth';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { MetricStat } from './MetricStat';
 import { TargetHeading } from './TargetHeading';
 
+const BASELINE_WIDTH = 120;
+// Each in multiples of the input's font size. The frame is the currency symbol and the padding.
+const MIN_TEXT_WIDTH = 5.2;
+const FRAME_WIDTH = 3;
+const INPUT_FONT_SIZE = 16;
+
 /** target carries its totals over the last 30 days. Both callbacks take its targetId first. */
 export function AllocationRow({ target, text, error, unassignedCents, onChange, onRemove }) {
   const formatter = useFormatter();
+  const fontScale = useFontScale();
   const { conversionEvent } = useSettings();
   const { targetId, name, channelName } = target;
   const fullName = isChannel(target) ? name : `${name} in ${channelName}`;
   const metricId = conversionEvent === 'sales' ? 'roas' : getEfficiencyMetricId(target);
+  // A long amount moves to its own line instead of being clipped.
+  const amountWidth =
+    (Math.max(estimateTextWidth(text), MIN_TEXT_WIDTH) + FRAME_WIDTH) * INPUT_FONT_SIZE * fontScale;
 
   return (
     <Card gap="sm" testID="allocation-row" style={styles.card}>
@@ -34,12 +46,16 @@ export function AllocationRow({ target, text, error, unassignedCents, onChange, 
           />
         </View>
       </TargetHeading>
-      <Row align="flex-start">
-        <Row gap="xs" align="flex-end" style={styles.baseline}>
-          <MetricStat metricId="spend" label="Last 30 days" totals={target} flex={3} />
-          <MetricStat metricId={metricId} totals={target} flex={2} />
+      <Row wraps align="flex-start">
+        <Row
+          gap="xs"
+          align="flex-end"
+          style={[styles.baseline, { flexBasis: BASELINE_WIDTH * fontScale }]}
+        >
+          <MetricStat metricId="spend" label="30d spend" totals={target} flex={4} />
+          <MetricStat metricId={metricId} totals={target} flex={3} />
         </Row>
-        <Column isFlexible>
+        <Column style={[styles.amount, { flexBasis: amountWidth }]}>
           <AmountField
             aria-label={`Amount for ${fullName}`}
             placeholder="Amount"
@@ -61,5 +77,6 @@ export function AllocationRow({ target, text, error, unassignedCents, onChange, 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md, padding: SPACING.md },
   removeButton: { margin: -SPACING.sm },
-  baseline: { flex: 1, paddingTop: SPACING.sm },
+  baseline: { flexGrow: 1, paddingTop: SPACING.sm },
+  amount: { flexGrow: 1, flexShrink: 1 },
 });

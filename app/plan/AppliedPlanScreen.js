@@ -20,6 +20,7 @@ import { useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { AllocationBar } from './AllocationBar';
+import { AllocationLine } from './AllocationLine';
 import { ExpectedResultsCard } from './ExpectedResultsCard';
 import { loadAppliedPlan } from './loadAppliedPlan';
 import { PlanBadge } from './PlanBadge';
@@ -130,20 +131,22 @@ function ProgressCard({ plan }) {
 }
 
 function RowCard({ plan, row, onPress }) {
-  const { formatMoney } = useFormatter();
-  const today = useToday();
-  const budget = plan.hasStarted ? createPacedBudget(row, plan, today) : null;
   return (
     <Card testID="plan-row" onPress={onPress} style={styles.card}>
-      <TargetHeading target={row}>
-        {budget ? (
-          <PacingBadge status={budget.pacing.status} />
-        ) : (
-          <AppText variant="number">{formatMoney(row.amountCents)}</AppText>
-        )}
-      </TargetHeading>
-      {budget && <PacingBar budget={budget} />}
+      {plan.hasStarted ? <RowProgress plan={plan} row={row} /> : <AllocationLine row={row} />}
     </Card>
+  );
+}
+
+function RowProgress({ plan, row }) {
+  const budget = createPacedBudget(row, plan, useToday());
+  return (
+    <>
+      <TargetHeading target={row}>
+        <PacingBadge status={budget.pacing.status} />
+      </TargetHeading>
+      <PacingBar budget={budget} />
+    </>
   );
 }
 

@@ -2,22 +2,20 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ChannelIcon } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlay/Sheet';
 import { QueryStatus } from '@/components/QueryStatus';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
-import { describeReplacedBudgets } from '@/domain/budgetText';
+import { describeBudget } from '@/domain/budgetText';
 import { getPeriodRange } from '@/domain/dates';
 import { hasAmount } from '@/domain/planRows';
-import { describeTarget } from '@/domain/planTargets';
 import { describeApplication, listApplyWarnings } from '@/domain/planText';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
+import { AllocationLine } from './AllocationLine';
 import { loadReplacedBudgets } from './loadReplacedBudgets';
 
 /** Shows what plan sets and replaces, then saves and applies it in one transaction. */
@@ -38,7 +36,7 @@ export function ApplyPlanSheet({ plan, rows, onApplied, onClose }) {
   }
 
   const header = (
-    <Column gap="sm" style={styles.header}>
+    <Column gap="sm">
       <QueryStatus query={query} />
       {replacedBudgets && (
         <>
@@ -87,24 +85,16 @@ export function ApplyPlanSheet({ plan, rows, onApplied, onClose }) {
 function PreviewRow({ row, replacedBudgets }) {
   const formatter = useFormatter();
   return (
-    <Column>
-      <ListRow
-        leading={<ChannelIcon source={row} />}
-        title={row.name}
-        subtitle={describeTarget(row)}
-        trailing={<AppText variant="number">{formatter.formatMoney(row.amountCents)}</AppText>}
-      />
-      {replacedBudgets.length > 0 && (
-        <AppText variant="label" color="warning" style={styles.replacement}>
-          {describeReplacedBudgets(replacedBudgets, formatter)}
+    <AllocationLine row={row}>
+      {replacedBudgets.map((budget) => (
+        <AppText key={budget.id} variant="label" color="warning">
+          {`Replaces ${describeBudget(budget, formatter)}`}
         </AppText>
-      )}
-    </Column>
+      ))}
+    </AllocationLine>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg },
-  header: { paddingBottom: SPACING.sm },
-  replacement: { paddingBottom: SPACING.sm },
+  list: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -5,8 +5,7 @@ import { useToday } from '@/hooks/useEnvironment';
 const STATE_BADGES = {
   draft: { label: 'Draft', icon: 'create-outline', tone: 'info' },
   expired: { label: 'Expired draft', icon: 'time-outline', tone: 'warning' },
-  upcoming: { label: 'Applied', icon: 'checkmark', tone: 'success' },
-  running: { label: 'Applied', icon: 'checkmark', tone: 'success' },
+  applied: { label: 'Applied', icon: 'checkmark', tone: 'success' },
   ended: { label: 'Applied, ended', icon: 'flag-outline' },
 };
 

@@ -30,7 +30,7 @@ export function PlanForm({ title, data }) {
   const deletePlan = useDeletePlan();
   const [storedPlan] = useState(data.plan);
   const [planToApply, setPlanToApply] = useState(null);
-  const [hasRequestedApply, setHasRequestedApply] = useState(false);
+  const [wasApplyRefused, setWasApplyRefused] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const { targets } = data;
   const form = useForm({
@@ -38,7 +38,7 @@ export function PlanForm({ title, data }) {
     schema: createPlanFormSchema({ targets, today, decimalSeparator }),
   });
   const rows = parseRows(form.values.amountTexts, targets, decimalSeparator);
-  const isAmountMissing = hasRequestedApply && !rows.some(hasAmount);
+  const isAmountMissing = wasApplyRefused && !rows.some(hasAmount);
 
   async function saveDraft(plan) {
     const { isSuccess } = await mutate((repository) =>
@@ -51,7 +51,7 @@ export function PlanForm({ title, data }) {
 
   async function previewPlan(plan) {
     const isApplicable = plan.allocations.some(hasAmount);
-    setHasRequestedApply(!isApplicable);
+    setWasApplyRefused(!isApplicable);
     if (isApplicable) setPlanToApply({ ...plan, id: storedPlan?.id });
   }
 
@@ -78,7 +78,7 @@ export function PlanForm({ title, data }) {
           />
         )
       }
-      errorMessage={isAmountMissing ? 'Enter at least one amount to apply' : errorMessage}
+      errorMessage={errorMessage ?? (isAmountMissing ? 'Enter at least one amount to apply' : null)}
       onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       footer={
         <PlanFormFooter

@@ -27,7 +27,7 @@ const SEGMENTS = {
       icon: 'calendar-outline',
       title: 'No budget plans yet',
       message:
-        'Share next month’s money between your channels, see what it should bring in, and set every budget at once.',
+        'Split next month’s money between your channels, see what it should bring in, and apply it in one step.',
     },
   },
   scenarios: {

@@ -17,7 +17,7 @@ const COLUMN_TITLES = ['Baseline', 'Projected', 'Change'];
 export function ProjectionTable({ baseline, projection }) {
   return (
     <Card isList>
-      <Row aria-hidden style={styles.titles}>
+      <Row gap="xs" aria-hidden style={styles.titles}>
         <Column style={styles.labelCell} />
         {COLUMN_TITLES.map((title) => (
           <Cell key={title} variant="caption" color="textSecondary" text={title} />
@@ -46,6 +46,7 @@ function MetricRow({ metricId, baselineValue, projectedValue, difference }) {
 
   return (
     <Row
+      gap="xs"
       accessible
       role="group"
       aria-label={`${label}: ${spokenValues}`}

@@ -34,7 +34,7 @@ export function ScenarioCard({ scenario, style }) {
       </Row>
       <Divider />
       {projection ? (
-        <Row>
+        <Row align="flex-start">
           <Column style={{ flex: 3 }}>
             <ProjectionHeadline baseline={baseline} projection={projection} />
           </Column>

@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen/Screen';
 import { findTarget } from '@/domain/planTargets';
 import { findDefaultTarget } from '@/domain/scenarios';
 import { useToday } from '@/hooks/useEnvironment';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { loadScenario } from './loadScenario';
@@ -21,6 +22,9 @@ export function ScenarioScreen({ route: { params = {} } }) {
     today: useToday(),
   });
   const { scenario, targets, baselineDays } = query.data ?? {};
+  const isDirty =
+    Boolean(scenario) && Object.keys(changes).some((key) => changes[key] !== scenario[key]);
+  const { leave } = useLeaveGuard(isDirty);
 
   if (params.id && scenario === null) return <MissingRecordScreen recordName="Scenario" />;
   if (!targets?.length) {
@@ -47,5 +51,14 @@ export function ScenarioScreen({ route: { params = {} } }) {
     setChanges((previous) => ({ ...previous, targetId: target.targetId, ...nextChanges }));
   }
 
-  return <Simulator query={query} target={target} inputs={inputs} onChange={changeInputs} />;
+  return (
+    <Simulator
+      query={query}
+      target={target}
+      inputs={inputs}
+      isDirty={isDirty}
+      onChange={changeInputs}
+      onLeave={() => leave()}
+    />
+  );
 }

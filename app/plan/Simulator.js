@@ -9,7 +9,6 @@ import { showToast } from '@/context/feedbackStore';
 import { projectTotals } from '@/domain/projection';
 import { isLargeIncrease } from '@/domain/scenarios';
 import { appendNameSuffix } from '@/domain/scenarioText';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 import { DeleteScenarioButton } from './DeleteScenarioButton';
 import { NotEnoughDataState } from './NotEnoughDataState';
@@ -20,25 +19,22 @@ import { SaveScenarioSheet } from './SaveScenarioSheet';
 import { ScenarioPickers } from './ScenarioPickers';
 
 /** inputs holds a scenario's fields except its name, and target carries its baseline totals. */
-export function Simulator({ query, target, inputs, onChange }) {
+export function Simulator({ query, target, inputs, isDirty, onChange, onLeave }) {
   const { scenario, targets } = query.data;
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
-  const isDirty =
-    scenario !== null && Object.keys(inputs).some((key) => inputs[key] !== scenario[key]);
-  const { leave } = useLeaveGuard(isDirty);
   const projection = projectTotals(target, inputs);
 
   function handleSaved() {
     setIsSaveSheetOpen(false);
     showToast({ message: 'Scenario saved in the Plan tab' });
-    leave();
+    onLeave();
   }
 
   return (
     <Screen
       title={scenario?.name ?? 'What if?'}
       query={query}
-      actions={scenario && <DeleteScenarioButton scenario={scenario} onDeleted={() => leave()} />}
+      actions={scenario && <DeleteScenarioButton scenario={scenario} onDeleted={onLeave} />}
       header={
         <>
           <ScenarioPickers

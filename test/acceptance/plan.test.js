@@ -1,0 +1,102 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { addBudget } from '../builders';
+import { fireAndFlush, openTab, pressButton, selectRadio, typeText } from '../interactions';
+import { addBaseline, addPlan, allocateToChannel, APRIL, openPlan } from '../planFixtures';
+import { createOnboardedRepository, renderApp } from '../renderApp';
+
+const TODAY = '2027-03-20';
+
+let repository;
+let channelId;
+
+beforeEach(async () => {
+  repository = await createOnboardedRepository();
+  ({ channelId } = await addBaseline(repository));
+});
+
+function listChannelBudgets() {
+  return repository.listTargetBudgets({ targetId: channelId, today: TODAY });
+}
+
+async function pressRepeatedly(name, pressCount) {
+  for (let index = 0; index < pressCount; index += 1) await pressButton(name);
+}
+
+test('check 9: budget +20% and CTR +10% project 66 conversions, revenue 6,600 and ROAS 5.50', async () => {
+  await renderApp(repository);
+  await openTab('Plan');
+  await selectRadio('Scenarios');
+  await pressButton('New scenario');
+
+  await pressRepeatedly('Increase Budget change', 4);
+  await pressRepeatedly('Increase CTR change', 2);
+
+  const getRow = (metricId) => within(screen.getByTestId(`projection-${metricId}`));
+  expect(getRow('conversions').getByText('66')).toBeOnTheScreen();
+  expect(getRow('revenue').getByText('$6,600')).toBeOnTheScreen();
+  expect(getRow('roas').getByText('5.50')).toBeOnTheScreen();
+});
+
+describe('a draft for April that allocates 500 to a channel, on 20 March', () => {
+  let planId;
+
+  beforeEach(async () => {
+    planId = await addPlan(repository, { allocations: [allocateToChannel(channelId, 500_00)] });
+  });
+
+  async function openDraft() {
+    await renderApp(repository, { today: TODAY });
+    await openPlan();
+  }
+
+  async function applyDraft() {
+    await pressButton('Apply plan');
+    await pressButton('Apply');
+  }
+
+  test('check 12: applying sets the budget for the plan period and the status to applied', async () => {
+    await openDraft();
+
+    await applyDraft();
+
+    expect(await listChannelBudgets()).toMatchObject([{ amountCents: 500_00, ...APRIL }]);
+    expect(await repository.getBudgetPlan(planId)).toMatchObject({ status: 'applied' });
+    expect(screen.getByText('Applied')).toBeOnTheScreen();
+  });
+
+  test('the channel shows the applied budget as Not started', async () => {
+    await openDraft();
+    await applyDraft();
+
+    await fireAndFlush(screen.getByTestId('plan-row'), 'press');
+
+    const card = within(screen.getByTestId('pacing-card'));
+    expect(card.getByText('Not started')).toBeOnTheScreen();
+    expect(card.getByText('$0 of $500')).toBeOnTheScreen();
+  });
+
+  test('applying leaves the March budget and its pacing unchanged', async () => {
+    await addBudget(repository, allocateToChannel(channelId, 1500_00));
+    const [marchBudget] = await listChannelBudgets();
+    await openDraft();
+
+    await applyDraft();
+
+    expect(await listChannelBudgets()).toEqual([marchBudget, expect.objectContaining(APRIL)]);
+  });
+
+  test('a write failure during Apply changes neither the plan nor the budgets', async () => {
+    await addBudget(repository, { ...allocateToChannel(channelId, 900_00), ...APRIL });
+    const readRecords = () => Promise.all([repository.listBudgetPlans(), listChannelBudgets()]);
+    const recordsBefore = await readRecords();
+    await openDraft();
+    await typeText('Amount for Meta', '750');
+    repository.failNextWrite();
+
+    await applyDraft();
+
+    expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
+    expect(await readRecords()).toEqual(recordsBefore);
+  });
+});
