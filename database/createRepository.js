@@ -74,7 +74,8 @@ export async function createRepository({ database, createId, getNow }) {
     eraseAllRecords: () =>
       enqueueTask(async () => {
         await runCommand(deleteAllRecords, []);
-        await compactDatabase(connection);
+        // The deletion has committed, so a failed compaction must not report it as unsaved.
+        await compactDatabase(connection).catch(() => {});
       }),
   };
   for (const [name, query] of Object.entries(QUERIES)) {

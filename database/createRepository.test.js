@@ -35,3 +35,13 @@ test('notifies a subscriber once per commit', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('resolves eraseAllRecords when compaction fails after the commit', async () => {
+  const { execAsync } = repository.database;
+  repository.database.execAsync = (sql) =>
+    sql.includes('VACUUM') ? Promise.reject(new Error('Injected failure')) : execAsync(sql);
+
+  await repository.eraseAllRecords();
+
+  expect(await repository.getSettings()).toBeNull();
+});
