@@ -3,7 +3,6 @@ import { calculateRatio, compareProducts, sumTotals } from './metrics';
 export const CHANNEL_LABELS = {
   profitEngine: { label: 'Profit engine', icon: 'flash', tone: 'success' },
   costCentre: { label: 'Cost centre', icon: 'wallet', tone: 'warning' },
-  belowBreakEven: { label: 'Below break-even', icon: 'trending-down', tone: 'danger' },
   noActivity: { label: 'No activity', icon: 'moon', tone: 'neutral' },
 };
 
@@ -35,14 +34,13 @@ export function isBelowBreakEven({ spendCents, revenueCents }) {
   return revenueCents < spendCents;
 }
 
-/** Returns the keys of CHANNEL_LABELS that apply to a channel of mix. */
-export function listChannelLabelIds(channel, { totals, isLeadsOnly }) {
+/** Returns the key of CHANNEL_LABELS for a channel of a mix, or null where revenue cannot judge. */
+export function getChannelLabelId(channel, { totals, isLeadsOnly }) {
   const { spendCents, revenueCents, conversions } = channel;
-  if (isLeadsOnly) return spendCents === 0 && conversions === 0 ? ['noActivity'] : [];
-  if (spendCents === 0) return [revenueCents === 0 ? 'noActivity' : 'profitEngine'];
+  if (isLeadsOnly) return spendCents === 0 && conversions === 0 ? 'noActivity' : null;
+  if (spendCents === 0) return revenueCents === 0 ? 'noActivity' : 'profitEngine';
 
   const isRevenueShareGreater =
     compareProducts([revenueCents, totals.spendCents], [spendCents, totals.revenueCents]) > 0;
-  const labelId = isRevenueShareGreater ? 'profitEngine' : 'costCentre';
-  return isBelowBreakEven(channel) ? [labelId, 'belowBreakEven'] : [labelId];
+  return isRevenueShareGreater ? 'profitEngine' : 'costCentre';
 }

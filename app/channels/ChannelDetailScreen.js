@@ -14,7 +14,7 @@ import { RangeStepper } from '@/components/range/RangeStepper';
 import { MissingRecordScreen } from '@/components/screen/MissingRecordScreen';
 import { ListScreen } from '@/components/screen/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { CHANNEL_KINDS } from '@/constants/options';
 import { SPACING } from '@/constants/theme';
@@ -23,7 +23,7 @@ import { useFormatter } from '@/hooks/useEnvironment';
 import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
-import { ChannelBadges, ShareBars } from './ChannelShares';
+import { ChannelLabel, ShareBars } from './ChannelShares';
 import { loadChannelDetail } from './loadChannelDetail';
 import { BudgetHistory } from '../budgets/BudgetHistory';
 import { BudgetSection } from '../budgets/BudgetSection';
@@ -54,7 +54,7 @@ export function ChannelDetailScreen({ navigation, route }) {
           label="Edit channel"
           icon="create-outline"
           variant="header"
-          onPress={() => navigation.push('ChannelForm', { id })}
+          onPress={() => navigation.navigate('ChannelForm', { id })}
         />
       }
       header={
@@ -70,7 +70,7 @@ export function ChannelDetailScreen({ navigation, route }) {
           <CampaignCard
             campaign={campaign}
             style={styles.campaign}
-            onPress={() => navigation.push('CampaignDetail', { id: campaign.id })}
+            onPress={() => navigation.navigate('CampaignDetail', { id: campaign.id })}
           />
         ),
         ListFooterComponent: data && (
@@ -90,7 +90,7 @@ export function ChannelDetailScreen({ navigation, route }) {
 function ChannelSections({ detail, currentBudget }) {
   const navigation = useNavigation();
   const { channel, mix, scope, campaigns, hasEntries } = detail;
-  const addCampaign = () => navigation.push('CampaignForm', { channelId: channel.id });
+  const addCampaign = () => navigation.navigate('CampaignForm', { channelId: channel.id });
   // Other budgets are left out, because BudgetHistory lists them on the same screen.
   const budgetSection = (
     <BudgetSection budgets={currentBudget ? [currentBudget] : []} target={scope} />
@@ -118,7 +118,7 @@ function ChannelSections({ detail, currentBudget }) {
         <TrendCard
           buckets={detail.buckets}
           granularity={detail.granularity}
-          onOpenBreakdown={() => navigation.push('Breakdown', { scope })}
+          onOpenBreakdown={() => navigation.navigate('Breakdown', { scope })}
         />
       ) : (
         <EmptyRangeState params={{ campaignId: entryCampaign.id }} />
@@ -140,13 +140,11 @@ function ChannelSections({ detail, currentBudget }) {
 function ShareCard({ channel, mix }) {
   return (
     <Card>
-      <Row wraps justify="space-between">
-        <AppText variant="bodyStrong" role="heading">
-          Share of all channels
-        </AppText>
-        <ChannelBadges channel={channel} mix={mix} />
-      </Row>
+      <AppText variant="section" role="heading">
+        Share of all channels
+      </AppText>
       <ShareBars channel={channel} mix={mix} />
+      <ChannelLabel channel={channel} mix={mix} />
     </Card>
   );
 }

@@ -2,8 +2,10 @@
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { ProgressBar } from '@/components/charts/ProgressBar';
+import { FittedText } from '@/components/FittedText';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
-import { CHANNEL_LABELS, listChannelLabelIds } from '@/domain/channelShares';
+import { CHANNEL_LABELS, getChannelLabelId, isBelowBreakEven } from '@/domain/channelShares';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 export function ShareBars({ channel, mix }) {
@@ -11,7 +13,7 @@ export function ShareBars({ channel, mix }) {
     <Column gap="sm">
       <ShareBar label="Spend share" share={channel.spendShare} color="spendSeries" />
       {mix.isLeadsOnly ? (
-        <ShareBar label="Lead share" share={channel.conversionShare} color="info" />
+        <ShareBar label="Lead share" share={channel.conversionShare} color="success" />
       ) : (
         <ShareBar label="Revenue share" share={channel.revenueShare} color="revenueSeries" />
       )}
@@ -19,15 +21,25 @@ export function ShareBars({ channel, mix }) {
   );
 }
 
-export function ChannelBadges({ channel, mix }) {
-  const labelIds = listChannelLabelIds(channel, mix);
-  if (labelIds.length === 0) return null;
+export function ChannelLabel({ channel, mix }) {
+  const labelId = getChannelLabelId(channel, mix);
+  if (labelId === null) return null;
   return (
-    <Row gap="xs" wraps>
-      {labelIds.map((labelId) => (
-        <Badge key={labelId} {...CHANNEL_LABELS[labelId]} />
-      ))}
-    </Row>
+    <Column gap="sm">
+      <Row>
+        <Badge {...CHANNEL_LABELS[labelId]} />
+      </Row>
+      {isBelowBreakEven(channel) && (
+        <Row gap="xs">
+          <Icon name="trending-down" size={13} color="danger" />
+          <Column isFlexible>
+            <FittedText variant="captionStrong" color="danger">
+              Below break-even
+            </FittedText>
+          </Column>
+        </Row>
+      )}
+    </Column>
   );
 }
 
@@ -37,9 +49,9 @@ function ShareBar({ label, share, color }) {
     <Column gap="xs" accessible role="group" aria-label={`${label} ${shareText}`}>
       <Row gap="xs" align="flex-end">
         <Column isFlexible>
-          <AppText variant="caption" color="textSecondary">
+          <FittedText variant="caption" color="textSecondary">
             {label}
-          </AppText>
+          </FittedText>
         </Column>
         <AppText variant="captionStrong">{shareText}</AppText>
       </Row>

@@ -61,7 +61,7 @@ export function CompareScreen({ navigation }) {
           <Button
             label="Add channel"
             isFlexible
-            onPress={() => navigation.push('ChannelForm', { returnRouteName: 'Compare' })}
+            onPress={() => navigation.navigate('ChannelForm', { returnRouteName: 'Compare' })}
           />
         </EmptyState>
       )}

@@ -42,7 +42,7 @@ export function ComparisonTable({ channels, isLeadsOnly }) {
       <Row justify="center">
         <BestMarker />
         <AppText variant="footnote" color="textSecondary" style={styles.legend}>
-          Best here. Shares are of all your channels.
+          Best in its row. Shares count all channels.
         </AppText>
       </Row>
     </>
@@ -55,7 +55,7 @@ function ColumnHeading({ channel }) {
     <Touchable
       aria-label={`Open ${channel.name}`}
       style={styles.heading}
-      onPress={() => navigation.push('ChannelDetail', { id: channel.id })}
+      onPress={() => navigation.navigate('ChannelDetail', { id: channel.id })}
     >
       <ChannelIcon source={channel} size={36} />
       <AppText variant="captionStrong" align="center" numberOfLines={3} style={styles.name}>
@@ -73,7 +73,7 @@ function MetricRow({ row: { label, cells }, channels, textWidth }) {
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Divider />
       <AppText variant="label" color="textSecondary" style={styles.label}>
         {label}
@@ -89,23 +89,20 @@ function MetricRow({ row: { label, cells }, channels, textWidth }) {
               accessible
               role="group"
               aria-label={`${name} ${label} ${spokenText}${isBest ? ', best' : ''}`}
+              gap="xs"
+              style={[styles.cell, isBest && { backgroundColor: colors.successBackground }]}
             >
-              <Column
-                gap="xs"
-                style={[styles.cell, isBest && { backgroundColor: colors.successBackground }]}
+              <FittedText
+                variant={channels.length > 2 ? 'labelStrong' : 'number'}
+                color={isBest ? 'success' : 'textPrimary'}
+                align="center"
               >
-                <FittedText
-                  variant={channels.length > 2 ? 'labelStrong' : 'number'}
-                  color={isBest ? 'success' : 'textPrimary'}
-                  align="center"
-                >
-                  {showsExact ? text : shortText}
-                </FittedText>
-                <View style={styles.bar}>
-                  <ProgressBar fraction={fraction} color={color} />
-                </View>
-                {isBest && <BestMarker style={styles.cornerMarker} />}
-              </Column>
+                {showsExact ? text : shortText}
+              </FittedText>
+              <View style={styles.bar}>
+                <ProgressBar fraction={fraction} color={color} />
+              </View>
+              {isBest && <BestMarker style={styles.cornerMarker} />}
             </Column>
           );
         })}
@@ -128,7 +125,7 @@ const styles = StyleSheet.create({
   cells: { gap: 0 },
   heading: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
   name: { alignSelf: 'stretch' },
-  label: { marginTop: SPACING.xs, paddingHorizontal: SPACING.sm },
+  label: { paddingHorizontal: SPACING.sm },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 6, borderRadius: RADII.icon },
   bar: { paddingHorizontal: SPACING.xs },
   marker: {

@@ -22,7 +22,7 @@ export function DismissedSignalCard({ signal }) {
       <ListRow
         leading={<IconTile icon={icon} />}
         title={title}
-        subtitle={`Back on ${formatter.formatDate(signal.dismissedUntil)}`}
+        subtitle={`Hidden until ${formatter.formatDate(signal.dismissedUntil)}`}
         trailing={
           <TextButton label="Restore" aria-label={`Restore: ${title}`} onPress={restoreSignal} />
         }

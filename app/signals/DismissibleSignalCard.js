@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -23,12 +23,14 @@ export function DismissibleSignalCard({ signal }) {
   const today = useToday();
   const { mutate } = useRepositoryMutation({ showsErrorToast: true });
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   async function dismissSignal() {
     const dismissal = createDismissal(signal, today);
     const { isSuccess } = await mutate((repository) => repository.dismissSignal(dismissal));
     if (!isSuccess) {
       swipeableRef.current?.reset();
+      setIsSwiping(false);
       return;
     }
     showToast({
@@ -45,10 +47,12 @@ export function DismissibleSignalCard({ signal }) {
       dragOffsetFromLeftEdge={RIGHTWARD_ACTIVATION_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DismissBackdrop />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={dismissSignal}
       containerStyle={styles.container}
     >
-      <SignalCard signal={signal} onDismiss={dismissSignal} />
+      <SignalCard signal={signal} isSwiping={isSwiping} onDismiss={dismissSignal} />
     </ReanimatedSwipeable>
   );
 }

@@ -15,21 +15,22 @@ import { useFormatter } from '@/hooks/useEnvironment';
 
 import { openTarget } from '../navigation/targets';
 
-/** onDismiss adds a Dismiss button. isLinked is false on the detail screen of signal's target. */
-export function SignalCard({ signal, isLinked = true, onDismiss }) {
+/**
+ * onDismiss adds a Dismiss button. isLinked is false on the detail screen of signal's target.
+ * isSwiping disables the link, so that releasing a swipe does not open the target.
+ */
+export function SignalCard({ signal, isLinked = true, isSwiping = false, onDismiss }) {
   const navigation = useNavigation();
   const description = describeSignal(signal, useFormatter());
   const { title, sentence, evidence, periodLabel, severityLabel, icon, tone } = description;
   const { ruleId, targetType, targetId } = signal;
   const hasScenario = ruleId === 'scale';
   const Body = isLinked ? Touchable : Column;
+  const linkProps = { disabled: isSwiping, onPress: () => openTarget(navigation, signal) };
 
   return (
     <Card style={styles.card} testID="signal-card">
-      <Body
-        style={styles.body}
-        {...(isLinked && { onPress: () => openTarget(navigation, signal) })}
-      >
+      <Body style={styles.body} {...(isLinked && linkProps)}>
         <IconTile icon={icon} tone={tone} />
         <Column gap="xs" isFlexible>
           <Row align="flex-start">
@@ -51,13 +52,13 @@ export function SignalCard({ signal, isLinked = true, onDismiss }) {
       {(hasScenario || onDismiss) && (
         <Column style={styles.footer}>
           <Divider />
-          <Row wraps justify={onDismiss ? 'flex-end' : 'center'} style={styles.actions}>
+          <Row wraps justify={hasScenario ? 'space-between' : 'flex-end'} style={styles.actions}>
             {hasScenario && (
               <TextButton
                 label="Try a scenario"
                 aria-label={`Try a scenario for ${signal.targetName}`}
                 icon="options-outline"
-                onPress={() => navigation.push('Scenario', { targetType, targetId })}
+                onPress={() => navigation.navigate('Scenario', { targetType, targetId })}
               />
             )}
             {onDismiss && (
@@ -79,6 +80,6 @@ export function SignalCard({ signal, isLinked = true, onDismiss }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   body: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg },
-  actions: { rowGap: 0, columnGap: SPACING.xl },
+  footer: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg },
+  actions: { gap: 0 },
 });

@@ -57,7 +57,7 @@ export function SignalsScreen({ route }) {
       )}
       {signals.length > 0 && dismissedSignals.length === 0 && (
         <View style={styles.hint}>
-          <Notice message={`Swipe a signal left to dismiss it for ${DISMISSAL_DAY_COUNT} days.`} />
+          <Notice message={`Swipe left to dismiss for ${DISMISSAL_DAY_COUNT} days.`} />
         </View>
       )}
       {data && signals.length === 0 && !showsDismissed && <NoSignalsState signalData={data} />}
@@ -81,7 +81,7 @@ function NoSignalsState({ signalData }) {
         label="How signals work"
         variant="secondary"
         isFlexible
-        onPress={() => navigation.push('Calculations')}
+        onPress={() => navigation.navigate('Calculations')}
       />
     </EmptyState>
   );

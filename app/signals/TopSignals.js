@@ -22,7 +22,7 @@ export function TopSignals({ signalData, channelId = null, currentTargetId }) {
   return (
     <>
       <SectionHeader title="Signals">
-        <TextButton label="See all" onPress={() => navigation.push('Signals', { channelId })} />
+        <TextButton label="See all" onPress={() => navigation.navigate('Signals', { channelId })} />
       </SectionHeader>
       {signals.slice(0, TOP_SIGNAL_COUNT).map((signal) => (
         <SignalCard

@@ -1,11 +1,9 @@
-import { SHARE_WINDOW_DAY_COUNT } from '@/domain/signals/rules';
-
 /** Returns { title, message, icon, tone } for a loadSignals result without visible signals. */
 export function describeEmptySignals({ dismissedSignals, hasEnoughData }, { formatCountOf }) {
   if (!hasEnoughData) {
     return {
       title: 'Not enough data yet',
-      message: `Signals need spend and results from the last ${SHARE_WINDOW_DAY_COUNT} days, or a running budget.`,
+      message: 'Signals need recent spend with revenue, a few weeks of results, or a budget.',
       icon: 'hourglass-outline',
       tone: 'info',
     };

@@ -137,7 +137,7 @@ describe('describeSignal', () => {
   }
 
   test.each([
-    ['pacing', '$4,500 spent, against $3,600 expected by today'],
+    ['pacing', '$4,500 spent, against $3,600 expected'],
     ['waste', 'ROAS 0.67 on 30% of spend'],
     ['cpaRise', 'CPA rose 30%, from $10.00 to $13.00'],
     ['scale', 'ROAS 12.00 against 2.00 overall, with 60% of revenue from 10% of spend'],

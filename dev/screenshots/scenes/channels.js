@@ -72,9 +72,14 @@ export const channelScenes = [
     name: 'signals-not-enough-data',
     options: SINGLE,
     async open(page) {
+      // Spend without results gives no rule anything to evaluate for a leads business.
       await page.evaluate(async () => {
-        const [campaign] = await globalThis.previewRepository.listCampaigns();
-        await globalThis.previewRepository.deleteCampaign(campaign.id);
+        const repository = globalThis.previewRepository;
+        const entries = await repository.listEntries({ limit: 2 });
+        const deletedEntries = entries.filter(({ entryType }) => entryType === 'result');
+        await repository.writeEntries({ deletedEntries });
+        const settings = await repository.getSettings();
+        await repository.saveSettings({ ...settings, conversionEvent: 'leads' });
       });
       await openSignals(page);
     },
