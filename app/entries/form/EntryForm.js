@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { SetupProgress } from '@/components/SetupProgress';
 import { Row } from '@/components/Stack';
 import { listOptions, RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
-import { showToast } from '@/context/feedbackStore';
 import { useToday } from '@/hooks/useEnvironment';
 
 import { CampaignField } from './CampaignField';
@@ -30,13 +30,13 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
   const actions = useEntryActions({ form, params, entry, batchEntries });
   const campaign = campaigns.find(({ id }) => id === form.values.campaignId);
   const isSpend = params.entryType === 'spend';
+  const isDuplicate = Boolean(params.id) && !entry;
   const focusFigure = () => figureInputRef.current?.focus();
 
   function handleDuplicate() {
     onDuplicate();
     form.setValues({ date: today });
     focusFigure();
-    showToast({ message: 'Copied to today. Save to add it.' });
   }
 
   const footer = (
@@ -80,6 +80,7 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
       {params.isSetup && <SetupProgress step="entry" />}
       <FigureCard form={form} isSpend={isSpend} inputRef={figureInputRef} />
       {entry && batchEntries.length > 1 && <BatchNotice batchEntries={batchEntries} />}
+      {isDuplicate && <Notice message="Saving adds a new entry. The original stays as it was." />}
       <CampaignField
         campaigns={campaigns}
         campaign={campaign}

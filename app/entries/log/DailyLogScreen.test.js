@@ -137,6 +137,17 @@ describe('changing the date', () => {
     expect(await listEntries()).toMatchObject(entries);
     expect(screen.getByLabelText(SPEND_LABEL)).toHaveDisplayValue(expectedText);
   });
+
+  test('ignores another day while a save is pending', async () => {
+    await openDailyLog();
+    await typeText(SPEND_LABEL, '240');
+    jest.spyOn(repository, 'writeEntries').mockReturnValue(new Promise(() => {}));
+    await pressButton('Save day');
+
+    await selectRadio('Yesterday');
+
+    expect(screen.queryByRole('button', { name: 'Save and switch day' })).toBeNull();
+  });
 });
 
 describe('a field with several entries', () => {

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -16,7 +16,7 @@ import {
 } from '@/domain/dailyLog';
 import { parseLogRow } from '@/domain/dailyLogChanges';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 
 import { LogInput, LogSumButton } from './LogFields';
 
@@ -35,7 +35,7 @@ export function LogCard({ row, store, schemas, focus, showsAllFields }) {
   const { campaign } = row;
   const { conversionEvent } = useSettings();
   const { formatMoney } = useFormatter();
-  const scaledWindowWidth = useWindowDimensions().width / useFontScale();
+  const scaledWindowWidth = useScaledWindowWidth();
   const edits = useStore(store, (state) => state.editsByCampaignId[campaign.id]);
   const showsErrors = useStore(store, (state) => state.showsErrors);
 

@@ -72,7 +72,8 @@ export function useLogActions({ store, rows, schemas, date, onDateChange, onInva
   }
 
   async function selectDate(nextDate) {
-    if (nextDate === date || (isDirty && !(await resolveEdits()))) return;
+    if (nextDate === date || isPending) return;
+    if (isDirty && !(await resolveEdits())) return;
     Keyboard.dismiss();
     store.getState().resetEdits();
     onDateChange(nextDate);

@@ -52,6 +52,10 @@ export const entryScenes = [
     await selectRadio(page, 'This month');
   }),
   createScene('entry-edit-batch', SINGLE, 'Add spend', openBatchEntry),
+  createScene('entry-duplicate', SINGLE, 'Add spend', async (page) => {
+    await openBatchEntry(page);
+    await pressButton(page, 'Duplicate');
+  }),
   createScene('entry-delete-batch', SINGLE, 'Add spend', async (page) => {
     await openBatchEntry(page);
     await pressButton(page, 'Delete entry');
