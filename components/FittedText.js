@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { TEXT_VARIANTS } from '@/constants/theme';
-import { estimateTextWidth } from '@/domain/textWidth';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 
 import { AppText } from './AppText';
 
@@ -12,16 +10,15 @@ import { AppText } from './AppText';
  * a column whose width does not depend on this text, such as one with flex: 1.
  */
 export function FittedText({ variant = 'number', children, style, ...textProps }) {
-  const [width, handleLayout] = useLayoutWidth(Infinity);
-  const { fontSize } = TEXT_VARIANTS[variant];
-  const widthPerPoint = estimateTextWidth(children) * useFontScale();
+  const maxFontSize = TEXT_VARIANTS[variant].fontSize;
+  const [fontSize, handleLayout] = useFittedFontSize(children, { maxFontSize });
 
   return (
     <AppText
       variant={variant}
       numberOfLines={1}
       onLayout={handleLayout}
-      style={[styles.text, style, { fontSize: Math.min(fontSize, width / widthPerPoint) }]}
+      style={[styles.text, style, { fontSize }]}
       {...textProps}
     >
       {children}

@@ -12,8 +12,8 @@ import { TextButton } from './TextButton';
 const SPINNER_DELAY_MS = 400;
 
 /** Renders the loading or error state of a useRepositoryQuery result, and nothing otherwise. */
-export function QueryStatus({ query: { data, error, retry } }) {
-  if (!error) return data === undefined ? <DelayedSpinner /> : null;
+export function QueryStatus({ query: { data, error, isLoading, retry } }) {
+  if (!error) return isLoading ? <DelayedSpinner /> : null;
   if (data !== undefined) {
     return (
       <Notice tone="danger" message="Could not refresh. This may be out of date.">

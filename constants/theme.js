@@ -125,7 +125,7 @@ export const TEXT_VARIANTS = {
 export const MAX_FONT_SCALE = 1.5;
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { icon: 12, tile: 16, card: 20, sheet: 28, pill: 999 };
-export const SIZES = { touchTarget: 44, control: 52, floatingButton: 56 };
+export const SIZES = { touchTarget: 44, control: 52, floatingButton: 56, tabBar: 56 };
 export const SHADOWS = {
   card: '0 2px 8px rgba(18, 32, 26, 0.06)',
   floating: '0 4px 14px rgba(0, 0, 0, 0.25)',

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-/** The dialog and the toast that App renders above every screen. */
-export const useFeedbackStore = create(() => ({ dialog: null, toast: null }));
+/**
+ * The dialog and the toast that App renders above every screen. footerHeight is that of the focused
+ * screen's footer, which the toast must not cover.
+ */
+export const useFeedbackStore = create(() => ({ dialog: null, toast: null, footerHeight: 0 }));
 
 /**
  * Shows a dialog and resolves with the value of the chosen action, or null when it is cancelled.

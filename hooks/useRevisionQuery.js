@@ -43,6 +43,7 @@ export function useRevisionQuery(load, params = null, isEnabled = true) {
   return {
     data: result.data,
     error: result.error,
+    isLoading: isEnabled && result.paramsJson === null,
     isStale: result.paramsJson !== paramsJson,
     retry: () => setRetryCount((count) => count + 1),
   };

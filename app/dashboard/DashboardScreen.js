@@ -19,7 +19,7 @@ export function DashboardScreen({ navigation }) {
   const channelId = useViewStore((state) => state.channelId);
   const query = useRepositoryQuery(loadDashboard, { ...useOverviewParams(), channelId });
   const { data } = query;
-  // The tiles are laid out while the first query runs, so that the figures arrive without a jump.
+  // The header tiles are laid out while the first query runs, so that the sheet does not jump.
   const showsTiles = data ? data.hasEntries : !query.error;
   const tileProps = { totals: data?.totals, comparisonTotals: data?.comparisonTotals };
 
@@ -45,7 +45,7 @@ export function DashboardScreen({ navigation }) {
       }
       floatingButton={<AddMenuButton />}
     >
-      {showsTiles && <SheetKpiTiles {...tileProps} />}
+      {data?.hasEntries && <SheetKpiTiles {...tileProps} />}
       {data?.hasEntries && (
         <TrendCard
           buckets={data.buckets}

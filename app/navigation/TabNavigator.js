@@ -2,13 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
-import { FONTS } from '@/constants/theme';
+import { FONTS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
-const TAB_BAR_HEIGHT = 56;
 
 function getTabOptions({ name, tabIcon }) {
   return {
@@ -35,7 +34,7 @@ export function TabNavigator() {
       marginHorizontal: -5,
       maxWidth: 72,
     },
-    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    tabBarStyle: { height: SIZES.tabBar + bottom },
   };
 
   return (

@@ -13,13 +13,13 @@ import { EntranceView } from './EntranceView';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 8000;
-const FOOTER_CLEARANCE = 88;
 
 /** Renders the toast of showToast, clear of the tab bar, a footer and the floating button. */
 export function Toast() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const toast = useFeedbackStore((state) => state.toast);
+  const footerHeight = useFeedbackStore((state) => state.footerHeight);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -38,7 +38,10 @@ export function Toast() {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + FOOTER_CLEARANCE }]}
+      style={[
+        styles.container,
+        { bottom: Math.max(footerHeight, bottom + SIZES.tabBar) + SPACING.lg },
+      ]}
     >
       <EntranceView
         distance={12}

@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { useFeedbackStore } from '@/context/feedbackStore';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Column } from '../Stack';
@@ -10,13 +13,26 @@ import { Column } from '../Stack';
 export function Footer({ children }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    useFeedbackStore.setState({ footerHeight: height });
+    return () => useFeedbackStore.setState({ footerHeight: 0 });
+  }, [isFocused, height]);
+
   const dynamicStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.border,
     paddingBottom: bottom + SPACING.md,
   };
   return (
-    <Column gap="sm" style={[styles.footer, dynamicStyle]}>
+    <Column
+      gap="sm"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, dynamicStyle]}
+    >
       {children}
     </Column>
   );
