@@ -49,6 +49,11 @@ export function parseRows(amountTexts, targets, decimalSeparator) {
   return createRows(allocations, targets);
 }
 
+export function omitRow(amountTexts, targetId) {
+  const { [targetId]: omittedText, ...otherTexts } = amountTexts;
+  return otherTexts;
+}
+
 export function countEmptyRows(amountTexts) {
   return Object.values(amountTexts).filter((text) => text.trim() === '').length;
 }

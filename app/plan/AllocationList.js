@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
+import { omitRow } from '@/domain/planForm';
 import { calculateUnassignedCents } from '@/domain/planRows';
 import { findTarget } from '@/domain/planTargets';
 
@@ -32,7 +33,7 @@ export function AllocationList({ form, rows, data, footerHeight }) {
   }
 
   function removeRow(targetId) {
-    setValues(({ amountTexts: { [targetId]: removedText, ...amountTexts } }) => ({ amountTexts }));
+    setValues(({ amountTexts }) => ({ amountTexts: omitRow(amountTexts, targetId) }));
   }
 
   function addRow(targetId) {

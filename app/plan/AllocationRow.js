@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { AmountField } from '@/components/fields/TextField';
+import { MetricStat } from '@/components/figures/MetricStat';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
@@ -13,7 +14,6 @@ import { estimateTextWidth } from '@/domain/textWidth';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
 import { useFontScale } from '@/hooks/useFontScale';
 
-import { MetricStat } from './MetricStat';
 import { TargetHeading } from './TargetHeading';
 
 const BASELINE_WIDTH = 120;

@@ -1,7 +1,6 @@
+import { MetricStat } from '@/components/figures/MetricStat';
 import { Row } from '@/components/Stack';
 import { getEfficiencyMetricId } from '@/domain/projection';
-
-import { MetricStat } from './MetricStat';
 
 /** Conversions, revenue and ROAS, or conversions and CPA where totals has no revenue. */
 export function ResultStats({ totals }) {

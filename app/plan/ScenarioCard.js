@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { MetricStat } from '@/components/figures/MetricStat';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { getEfficiencyMetricId, projectTotals } from '@/domain/projection';
 import { describeBaseline } from '@/domain/scenarioText';
 
-import { MetricStat } from './MetricStat';
 import { PctBadge } from './PctBadge';
 import { ProjectionHeadline } from './ProjectionHeadline';
 import { TargetHeading } from './TargetHeading';

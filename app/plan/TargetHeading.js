@@ -4,21 +4,16 @@ import { Column, Row } from '@/components/Stack';
 import { describeTarget } from '@/domain/planTargets';
 
 /** The first line of a card about a target. children is a trailing control or badge. */
-export function TargetHeading({
-  target,
-  title = target.name,
-  subtitle = describeTarget(target),
-  children,
-}) {
+export function TargetHeading({ target, title, subtitle, children }) {
   return (
     <Row gap="md">
       <ChannelIcon source={target} />
       <Column isFlexible>
         <AppText variant="bodyStrong" numberOfLines={3}>
-          {title}
+          {title ?? target.name}
         </AppText>
         <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-          {subtitle}
+          {subtitle ?? describeTarget(target)}
         </AppText>
       </Column>
       {children}

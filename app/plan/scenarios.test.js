@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCampaign, addResultEntry, addSpendEntry, getDateDaysAgo } from '@/test/builders';
+import {
+  addCampaign,
+  addChannel,
+  addResultEntry,
+  addSpendEntry,
+  getDateDaysAgo,
+} from '@/test/builders';
 import { fireAndFlush, openTab, pressButton, selectRadio, typeText } from '@/test/interactions';
 import { addBaseline } from '@/test/planFixtures';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
@@ -101,6 +107,18 @@ describe('slider', () => {
 });
 
 describe('baseline', () => {
+  test('is the channel of the Scale signal that opened the screen', async () => {
+    const emailId = await addChannel(repository, { name: 'Email' });
+    const newsletterId = await addCampaign(repository, { channelId: emailId, name: 'Newsletter' });
+    await addSpendEntry(repository, { campaignId: newsletterId, amountCents: 100_00 });
+    await addResultEntry(repository, { campaignId: newsletterId, revenueCents: 4000_00 });
+    await renderApp(repository);
+
+    await pressButton('Try a scenario for Email');
+
+    expect(screen.getByRole('button', { name: 'Channel or campaign, Email' })).toBeOnTheScreen();
+  });
+
   test('follows the chosen window', async () => {
     await addSpendEntry(repository, { campaignId, date: getDateDaysAgo(7), amountCents: 500_00 });
     await openNewScenario();
