@@ -37,12 +37,15 @@ async function openStoredPlan(overrides) {
 }
 
 describe('list', () => {
-  test('offers to add a channel when there is none', async () => {
+  test('offers a first plan after the first channel is added from the tab', async () => {
     await renderApp(await createOnboardedRepository());
-
     await openTab('Plan');
 
-    expect(screen.getByRole('button', { name: 'Add channel' })).toBeOnTheScreen();
+    await pressButton('Add channel');
+    await typeText('Name', 'Meta');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'New plan' })).toBeOnTheScreen();
   });
 
   test('shows a draft after it is saved', async () => {
