@@ -21,7 +21,7 @@ const MARKER_RADIUS = 4.5;
 // Each key is a series of createBudgetSeries. The plan is a wide band, so that it stays visible
 // under spend that follows it closely.
 const LINES = [
-  { key: 'planned', label: 'Planned', color: 'textSecondary', width: 6, opacity: 0.3 },
+  { key: 'planned', label: 'Planned', color: 'textSecondary', width: 6, opacity: 0.4 },
   { key: 'actual', label: 'Actual', color: 'spendSeries', width: 2.5 },
   { key: 'projected', label: 'Projected', color: 'spendSeries', width: 2.5, dashArray: '2 6' },
 ];

@@ -2,30 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
-import { IconButton } from '@/components/IconButton';
-import { FormScreen, LoadingFormScreen } from '@/components/screen/FormScreen';
-import { SetupProgress } from '@/components/SetupProgress';
+import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
-import { requestConfirmation, showToast } from '@/context/feedbackStore';
-import { findCurrentBudget } from '@/domain/budgets';
 import { createCampaignFormSchema } from '@/domain/campaignForm';
 import { getLaterDate } from '@/domain/dates';
-import { describeDependents } from '@/domain/deletionText';
-import { useFormatter, useToday } from '@/hooks/useEnvironment';
-import { useForm } from '@/hooks/useForm';
-import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
+import { useToday } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { ChannelField } from './ChannelField';
+import { DeleteCampaignButton } from './DeleteCampaignButton';
 import { loadCampaignForm } from './loadCampaignForm';
-import { BudgetFields } from '../budgets/BudgetFields';
-import { useBudgetFields } from '../budgets/useBudgetFields';
-import { popDeletedRoutes } from '../navigation/popDeletedRoutes';
+import { TargetFormScreen } from '../targetForm/TargetFormScreen';
+import { useTargetForm } from '../targetForm/useTargetForm';
 
 /** params is { id?, channelId?, isSetup?, returnRouteName? }. */
 export function CampaignFormScreen({ route: { params = {} } }) {
@@ -40,25 +32,23 @@ function CampaignForm({ title, params, data }) {
   const { channels, budgets, entryCount } = data;
   const [campaign] = useState(data.campaign);
   const navigation = useNavigation();
-  const formatter = useFormatter();
   const today = useToday();
-  const { mutate, isPending, errorMessage } = useRepositoryMutation();
-  const budgetFields = useBudgetFields(
-    { budgets, shownBudget: findCurrentBudget(budgets, today) },
-    { isOptional: true },
-  );
   const onlyChannelId = channels.length === 1 ? channels[0].id : null;
-  const form = useForm({
+  const targetForm = useTargetForm({
+    id: campaign?.id,
+    budgets,
     initialValues: {
       name: campaign?.name ?? '',
       channelId: campaign?.channelId ?? params.channelId ?? onlyChannelId,
       startDate: campaign?.startDate ?? today,
       endDate: campaign?.endDate ?? null,
       notes: campaign?.notes ?? '',
-      budget: budgetFields.initialValues,
     },
-    schema: createCampaignFormSchema({ channels, budgetSchema: budgetFields.schema }),
+    createSchema: (budgetSchema) => createCampaignFormSchema({ channels, budgetSchema }),
+    write: (repository, record, budgetChange) => repository.saveCampaign(record, budgetChange),
+    onCreated: (id) => continueAfterCreation(navigation, params, id),
   });
+  const { form, deleteTarget } = targetForm;
 
   // Deleting the channel from the channel field can reassign the stored campaign.
   const storedChannelId = data.campaign?.channelId;
@@ -67,55 +57,22 @@ function CampaignForm({ title, params, data }) {
     if (storedChannelId) selectChannel(storedChannelId);
   }, [storedChannelId]);
 
-  async function saveCampaign({ budget, ...fields }) {
-    const budgetChange = await budgetFields.confirmChange(budget);
-    if (!budgetChange) return;
-    const { isSuccess, value: id } = await mutate((repository) =>
-      repository.saveCampaign({ ...fields, id: campaign?.id }, budgetChange),
-    );
-    if (!isSuccess) return;
-    if (campaign) form.close();
-    else form.close(() => continueAfterCreation(navigation, params, id));
-  }
-
-  async function deleteCampaign() {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${campaign.name}?`,
-      message: describeDependents({ entryCount, budgetCount: budgets.length }, formatter),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { isSuccess } = await mutate((repository) => repository.deleteCampaign(campaign.id));
-    if (!isSuccess) return;
-    showToast({ message: 'Campaign deleted' });
-    form.close(() => popDeletedRoutes(navigation, [campaign, ...budgets]));
-  }
-
   return (
-    <FormScreen
+    <TargetFormScreen
       title={title}
-      form={form}
-      errorMessage={errorMessage}
+      targetForm={targetForm}
+      setupStep={params.isSetup && 'campaign'}
       action={
         campaign && (
-          <IconButton
-            label="Delete campaign"
-            icon="trash-outline"
-            variant="danger"
-            onPress={deleteCampaign}
+          <DeleteCampaignButton
+            campaign={campaign}
+            budgets={budgets}
+            entryCount={entryCount}
+            onDelete={deleteTarget}
           />
         )
       }
-      footer={
-        <Button
-          label={params.isSetup ? 'Save and continue' : 'Save'}
-          isPending={isPending}
-          onPress={() => form.submit(saveCampaign)}
-        />
-      }
     >
-      {params.isSetup && <SetupProgress step="campaign" />}
       <TextField
         label="Name"
         placeholder="Such as Spring sale"
@@ -125,8 +82,7 @@ function CampaignForm({ title, params, data }) {
       <ChannelField channels={channels} {...form.getFieldProps('channelId')} />
       <CampaignDateFields form={form} />
       <TextField label="Notes" placeholder="Optional" multiline {...form.getFieldProps('notes')} />
-      <BudgetFields form={form} budgetFields={budgetFields} />
-    </FormScreen>
+    </TargetFormScreen>
   );
 }
 

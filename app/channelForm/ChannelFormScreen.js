@@ -1,27 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
 import { ChannelIcon } from '@/components/IconTile';
-import { FormScreen, LoadingFormScreen } from '@/components/screen/FormScreen';
-import { SetupProgress } from '@/components/SetupProgress';
+import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { CHANNEL_KINDS, listOptions } from '@/constants/options';
-import { showToast } from '@/context/feedbackStore';
-import { findCurrentBudget } from '@/domain/budgets';
 import { createChannelFormSchema, findLeastUsedColor } from '@/domain/channelForm';
-import { useToday } from '@/hooks/useEnvironment';
-import { useForm } from '@/hooks/useForm';
-import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { ColorField } from './ColorField';
 import { DeleteChannelButton } from './DeleteChannelButton';
 import { loadChannelForm } from './loadChannelForm';
-import { BudgetFields } from '../budgets/BudgetFields';
-import { useBudgetFields } from '../budgets/useBudgetFields';
-import { popDeletedRoutes } from '../navigation/popDeletedRoutes';
+import { TargetFormScreen } from '../targetForm/TargetFormScreen';
+import { useTargetForm } from '../targetForm/useTargetForm';
 
 /** params is { id?, isSetup?, returnRouteName? }. */
 export function ChannelFormScreen({ route: { params = {} } }) {
@@ -35,65 +27,36 @@ export function ChannelFormScreen({ route: { params = {} } }) {
 function ChannelForm({ title, params, data }) {
   const [{ channel, otherChannels, dependents }] = useState(data);
   const navigation = useNavigation();
-  const today = useToday();
-  const { mutate, isPending, errorMessage } = useRepositoryMutation();
-  const budgets = dependents.ownBudgets;
-  const budgetFields = useBudgetFields(
-    { budgets, shownBudget: findCurrentBudget(budgets, today) },
-    { isOptional: true },
-  );
-  const form = useForm({
+  const targetForm = useTargetForm({
+    id: channel?.id,
+    budgets: dependents.ownBudgets,
     initialValues: {
       name: channel?.name ?? '',
       kind: channel?.kind ?? 'social',
       color: channel?.color ?? findLeastUsedColor(otherChannels),
-      budget: budgetFields.initialValues,
     },
-    schema: createChannelFormSchema({ otherChannels, budgetSchema: budgetFields.schema }),
+    createSchema: (budgetSchema) => createChannelFormSchema({ otherChannels, budgetSchema }),
+    write: (repository, record, budgetChange) => repository.saveChannel(record, budgetChange),
+    onCreated: (id) => continueAfterCreation(navigation, params, id),
   });
-
-  async function saveChannel({ budget, ...fields }) {
-    const budgetChange = await budgetFields.confirmChange(budget);
-    if (!budgetChange) return;
-    const { isSuccess, value: id } = await mutate((repository) =>
-      repository.saveChannel({ ...fields, id: channel?.id }, budgetChange),
-    );
-    if (!isSuccess) return;
-    if (channel) form.close();
-    else form.close(() => continueAfterCreation(navigation, params, id));
-  }
-
-  async function deleteChannel({ write, deletedRecords }) {
-    const { isSuccess } = await mutate(write);
-    if (!isSuccess) return;
-    showToast({ message: 'Channel deleted' });
-    form.close(() => popDeletedRoutes(navigation, deletedRecords));
-  }
+  const { form, deleteTarget } = targetForm;
 
   return (
-    <FormScreen
+    <TargetFormScreen
       title={title}
-      form={form}
-      errorMessage={errorMessage}
+      targetForm={targetForm}
+      setupStep={params.isSetup && 'channel'}
       action={
         channel && (
           <DeleteChannelButton
             channel={channel}
             otherChannels={otherChannels}
             dependents={dependents}
-            onDelete={deleteChannel}
+            onDelete={deleteTarget}
           />
         )
       }
-      footer={
-        <Button
-          label={params.isSetup ? 'Save and continue' : 'Save'}
-          isPending={isPending}
-          onPress={() => form.submit(saveChannel)}
-        />
-      }
     >
-      {params.isSetup && <SetupProgress step="channel" />}
       <TextField
         label="Name"
         placeholder="Such as Meta or Google Search"
@@ -108,8 +71,7 @@ function ChannelForm({ title, params, data }) {
         {...form.getFieldProps('kind')}
       />
       <ColorField label="Colour" {...form.getFieldProps('color')} />
-      <BudgetFields form={form} budgetFields={budgetFields} />
-    </FormScreen>
+    </TargetFormScreen>
   );
 }
 

@@ -12,8 +12,8 @@ const MOVE_ACTION = { value: 'move', label: 'Move campaigns', variant: 'primary'
 const DELETE_ACTION = { value: 'delete', label: 'Delete campaigns too', variant: 'danger' };
 
 /**
- * Asks what becomes of the channel's campaigns, then calls onDelete({ write, deletedRecords }),
- * where write is the repository mutation. dependents is that of loadChannelForm.
+ * Asks what becomes of the channel's campaigns, then calls onDelete, the deleteTarget of
+ * useTargetForm. dependents is that of loadChannelForm.
  */
 export function DeleteChannelButton({ channel, otherChannels, dependents, onDelete }) {
   const { campaigns, ownBudgets, allBudgets, entryCount } = dependents;
@@ -23,11 +23,13 @@ export function DeleteChannelButton({ channel, otherChannels, dependents, onDele
   const campaignsText = formatter.formatCountOf(campaigns.length, 'campaign');
   const ownDependentsText = describeDependents({ budgetCount: ownBudgets.length }, formatter);
 
+  const deleteChannel = (deletion) => onDelete({ ...deletion, toastMessage: 'Channel deleted' });
+
   async function deleteEmptyChannel() {
     const dialog = { title, message: ownDependentsText, confirmLabel: 'Delete' };
     if (!(await requestConfirmation({ ...dialog, isDestructive: true }))) return;
-    onDelete({
-      write: (repository) => repository.deleteChannel(channel.id),
+    deleteChannel({
+      writeDeletion: (repository) => repository.deleteChannel(channel.id),
       deletedRecords: [channel, ...ownBudgets],
     });
   }
@@ -45,8 +47,8 @@ export function DeleteChannelButton({ channel, otherChannels, dependents, onDele
     });
     if (choice === 'move') setIsChoosingDestination(true);
     if (choice !== 'delete') return;
-    onDelete({
-      write: (repository) => repository.deleteChannelWithCampaigns(channel.id),
+    deleteChannel({
+      writeDeletion: (repository) => repository.deleteChannelWithCampaigns(channel.id),
       deletedRecords: [channel, ...campaigns, ...allBudgets],
     });
   }
@@ -60,8 +62,8 @@ export function DeleteChannelButton({ channel, otherChannels, dependents, onDele
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    onDelete({
-      write: (repository) =>
+    deleteChannel({
+      writeDeletion: (repository) =>
         repository.reassignCampaignsAndDeleteChannel(channel.id, destinationId),
       deletedRecords: [channel, ...ownBudgets],
     });
