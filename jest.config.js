@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist', '<rootDir>/dev/output'],
@@ -22,12 +24,19 @@ const sharedConfig = {
 function createPlatformProject(preset) {
   // watchPlugins is valid only at the top level of a Jest configuration.
   const { watchPlugins, ...projectPreset } = preset;
+  // The bundles are built with React Compiler, so the tests run the same compiled components.
+  const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  const sourceTransform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
     ...projectPreset,
     ...sharedConfig,
     moduleNameMapper: { ...preset.moduleNameMapper, ...sharedConfig.moduleNameMapper },
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      ...preset.transform,
+      [SOURCE_PATTERN]: sourceTransform,
+      '\\.mjs$': sourceTransform,
+    },
     testMatch: ['<rootDir>/{app,components,hooks,services,test/acceptance}/**/*.test.js'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupPlatform.js'],
@@ -36,8 +45,8 @@ function createPlatformProject(preset) {
 
 // The logic project runs in UTC. These test files also run on either side of it.
 const DATE_TEST_FILES = [
-  '<rootDir>/domain/{buckets,budgets,dateFormatting,dates,pacing,reportingPeriod}.test.js',
-  '<rootDir>/domain/{dailyLog,distribution,entryForm}.test.js',
+  '<rootDir>/domain/**/{buckets,budgets,dateFormatting,dates,pacing,reportingPeriod}.test.js',
+  '<rootDir>/domain/entries/{dailyLog,distribution,entryForm}.test.js',
   '<rootDir>/database/aggregates.test.js',
 ];
 

@@ -4,19 +4,34 @@ import { SIZES, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
-/** A row of a list Card or a Sheet, which is a button when it has onPress. */
-export function ListRow({ leading, title, titleColor, subtitle, trailing, hasChevron, ...props }) {
+/**
+ * A row of a list Card or a Sheet, which is a button when it has onPress. value is a figure beside
+ * the title, and moves below it when both do not fit.
+ */
+export function ListRow({
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  value,
+  trailing,
+  hasChevron,
+  ...props
+}) {
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
       {leading}
       <Column isFlexible>
-        <AppText variant="bodyMedium" color={titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
+        <Row wraps justify="space-between" style={styles.titleLine}>
+          <AppText variant="bodyMedium" color={titleColor} numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          {value && <AppText variant="number">{value}</AppText>}
+        </Row>
         {subtitle ? (
           <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
             {subtitle}
@@ -37,4 +52,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 6,
   },
+  titleLine: { rowGap: 0 },
+  title: { maxWidth: '100%' },
 });

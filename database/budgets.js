@@ -1,7 +1,7 @@
 // Queries return a budget with its target's targetName, channelId, channelName, kind and color,
 // and, where they take today, with the `pacing` of calculatePacing.
-import { findBudgetForRange } from '@/domain/budgets';
-import { calculatePacing, compareByPacingStatus } from '@/domain/pacing';
+import { findBudgetForRange } from '@/domain/budgets/budgets';
+import { calculatePacing, compareByPacingStatus } from '@/domain/budgets/pacing';
 
 import { BUDGETS, deleteRecords, saveRecord } from './tables';
 

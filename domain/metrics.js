@@ -18,6 +18,16 @@ export function hasActivity({ spendCents, revenueCents, conversions }) {
   return spendCents > 0 || revenueCents > 0 || conversions > 0;
 }
 
+/** Tests whether totals belong to a business that counts leads and records no revenue. */
+export function isLeadsOnly({ revenueCents }, conversionEvent) {
+  return conversionEvent === 'leads' && revenueCents === 0;
+}
+
+/** Orders records that carry spendCents, largest first. */
+export function compareBySpend(first, second) {
+  return second.spendCents - first.spendCents;
+}
+
 /** Returns numerator / denominator, or null when denominator is 0. */
 export function calculateRatio(numerator, denominator) {
   return denominator === 0 ? null : numerator / denominator;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 
-import { createNumberFormatter } from './numberFormatting';
+import { createNumberFormatter } from './formatting/numberFormatting';
 import { parseAmount, parseQuantity } from './numberParsing';
 
 describe.each(['.', ','])('parseAmount with decimalSeparator "%s"', (decimalSeparator) => {

@@ -1,4 +1,4 @@
-import { estimateTextWidth } from '@/domain/textWidth';
+import { estimateTextWidth } from '@/domain/formatting/textWidth';
 
 import { useFontScale } from './useFontScale';
 import { useLayoutWidth } from './useLayoutWidth';

@@ -32,6 +32,6 @@ export function useLeaveGuard(isDirty) {
 
   return {
     isLeaving: exit !== null,
-    leave: (navigate = () => navigation.goBack()) => setExit({ navigate }),
+    leave: (navigate) => setExit({ navigate: navigate ?? navigation.goBack }),
   };
 }

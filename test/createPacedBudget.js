@@ -1,5 +1,5 @@
+import { calculatePacing } from '@/domain/budgets/pacing';
 import { sumBy } from '@/domain/metrics';
-import { calculatePacing } from '@/domain/pacing';
 
 import { TODAY } from './builders';
 

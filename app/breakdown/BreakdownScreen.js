@@ -25,6 +25,8 @@ export function BreakdownScreen({ navigation, route }) {
   const range = isAllTime ? null : sharedRange;
   const query = useRepositoryQuery(loadBreakdown, { scope, range, granularity, weekStart });
   const { data } = query;
+  // A space reserves the subtitle's line while the name loads.
+  const scopeName = data?.scopeName ?? ' ';
 
   function openEntries({ startDate, endDate }) {
     navigation.navigate('Entries', { scope, range: { startDate, endDate } });
@@ -44,7 +46,7 @@ export function BreakdownScreen({ navigation, route }) {
   return (
     <ListScreen
       title="Breakdown"
-      subtitle={[isAllTime && 'All time', data?.scopeName].filter(Boolean).join(' · ') || ' '}
+      subtitle={isAllTime ? `All time · ${scopeName}` : scopeName}
       header={!isAllTime && <RangeStepper />}
       query={query}
       listProps={{

@@ -10,8 +10,8 @@ import {
   createBudgetGeometry,
   createBudgetSeries,
   listBudgetAxisLabels,
-} from '@/domain/budgetChart';
-import { describeBudgetChart, describeBudgetFinish } from '@/domain/budgetText';
+} from '@/domain/budgets/budgetChart';
+import { describeBudgetChart, describeBudgetFinish } from '@/domain/budgets/budgetText';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useTheme } from '@/hooks/useTheme';
 

@@ -4,7 +4,7 @@ import { AmountField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Row } from '@/components/Stack';
-import { getMonthPeriod } from '@/domain/budgetForm';
+import { getMonthPeriod } from '@/domain/budgets/budgetForm';
 import { useToday } from '@/hooks/useEnvironment';
 
 // Each value is a month offset from today.

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ListRow';
 import { PacingBadge } from '@/components/pacing/PacingBadge';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextButton } from '@/components/TextButton';
-import { describeBudgetPeriod } from '@/domain/budgetText';
-import { PACING_STATUSES } from '@/domain/pacing';
+import { describeBudgetPeriod } from '@/domain/budgets/budgetText';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 const INITIAL_ROW_COUNT = 3;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getMonthPeriod } from '@/domain/budgetForm';
+import { getMonthPeriod } from '@/domain/budgets/budgetForm';
 import { addBudget, addCampaign, addSpendEntry, TODAY } from '@/test/builders';
 import { getPacingCard, openFirstCampaign, openPacingCard } from '@/test/campaignInteractions';
 import { pressButton, typeText } from '@/test/interactions';

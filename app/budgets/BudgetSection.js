@@ -4,8 +4,8 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PacingCard } from '@/components/pacing/PacingCard';
-import { findCurrentBudget } from '@/domain/budgets';
-import { describeBudget } from '@/domain/budgetText';
+import { findCurrentBudget } from '@/domain/budgets/budgets';
+import { describeBudget } from '@/domain/budgets/budgetText';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 
 /**

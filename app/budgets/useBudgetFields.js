@@ -5,8 +5,8 @@ import {
   createBudgetFieldsSchema,
   getBudgetFieldValues,
   resolveBudgetChange,
-} from '@/domain/budgetForm';
-import { describeBudget, describeReplacedBudgets } from '@/domain/budgetText';
+} from '@/domain/budgets/budgetForm';
+import { describeBudget, describeReplacedBudgets } from '@/domain/budgets/budgetText';
 import { useFormatter, useLocale, useToday } from '@/hooks/useEnvironment';
 
 /**

@@ -16,7 +16,7 @@ import { ListScreen, Screen } from '@/components/screen/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
-import { describeCampaignSchedule } from '@/domain/campaigns';
+import { describeCampaignSchedule } from '@/domain/campaigns/campaigns';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
@@ -42,7 +42,7 @@ export function CampaignDetailScreen({ route: { params } }) {
 
 function CampaignDetail({ query, onAllTimeChange }) {
   const { campaign, scope, totalsRange, totals, quantities, budgets } = query.data;
-  const { futureEntryCount, pastRange } = query.data;
+  const { futureEntryCount } = query.data;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
@@ -51,7 +51,7 @@ function CampaignDetail({ query, onAllTimeChange }) {
   // The timeline ignores the KPI range, so that an entry saved with any date can be found in it.
   const timeline = useTimeline({
     scope,
-    range: isFutureCollapsible && !isFutureExpanded ? pastRange : null,
+    range: isFutureCollapsible && !isFutureExpanded ? { endDate: today } : null,
   });
 
   return (

@@ -8,7 +8,7 @@ import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
-import { createCampaignFormSchema } from '@/domain/campaignForm';
+import { createCampaignFormSchema } from '@/domain/campaigns/campaignForm';
 import { getLaterDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';

@@ -19,7 +19,7 @@ import {
   filterCampaigns,
   searchCampaigns,
   sortCampaigns,
-} from '@/domain/campaignList';
+} from '@/domain/campaigns/campaignList';
 import { useToday } from '@/hooks/useEnvironment';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';

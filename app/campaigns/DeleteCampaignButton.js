@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/IconButton';
 import { requestConfirmation } from '@/context/feedbackStore';
-import { describeDependents } from '@/domain/deletionText';
+import { describeDependents } from '@/domain/campaigns/deletionText';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 /** Says what goes with the campaign, then calls onDelete, the deleteTarget of useTargetForm. */

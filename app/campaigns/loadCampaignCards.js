@@ -1,4 +1,4 @@
-import { getCampaignState } from '@/domain/campaigns';
+import { getCampaignState } from '@/domain/campaigns/campaigns';
 
 /** Reads the campaigns in scope as CampaignCard takes them, ordered by name. */
 export async function loadCampaignCards(repository, { scope, range, today }) {

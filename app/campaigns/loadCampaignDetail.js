@@ -1,8 +1,5 @@
 import { addDays } from '@/domain/dates';
 
-const MIN_DATE = '0000-01-01';
-const MAX_DATE = '9999-12-31';
-
 /**
  * Reads a campaign with its totals and budgets, or returns null if it is deleted. isAllTime null
  * chooses all time for a campaign that ended before `range`, whose totals would otherwise be zero.
@@ -18,8 +15,7 @@ export async function loadCampaignDetail(repository, { id, range, isAllTime, tod
     repository.getTotals({ scope, range: totalsRange }),
     repository.getQuantityByType({ scope, range: totalsRange }),
     repository.listTargetBudgets({ targetId: id, today }),
-    repository.countEntries({ scope, range: { startDate: addDays(today, 1), endDate: MAX_DATE } }),
+    repository.countEntries({ scope, range: { startDate: addDays(today, 1) } }),
   ]);
-  const pastRange = { startDate: MIN_DATE, endDate: today };
-  return { campaign, scope, totalsRange, totals, quantities, budgets, futureEntryCount, pastRange };
+  return { campaign, scope, totalsRange, totals, quantities, budgets, futureEntryCount };
 }

@@ -6,7 +6,7 @@ import { TextField } from '@/components/fields/TextField';
 import { ChannelIcon } from '@/components/IconTile';
 import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { CHANNEL_KINDS, listOptions } from '@/constants/options';
-import { createChannelFormSchema, findLeastUsedColor } from '@/domain/channelForm';
+import { createChannelFormSchema, findLeastUsedColor } from '@/domain/channels/channelForm';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { ColorField } from './ColorField';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { requestChoice, requestConfirmation } from '@/context/feedbackStore';
-import { describeDependents } from '@/domain/deletionText';
+import { describeDependents } from '@/domain/campaigns/deletionText';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 import { getChannelOption } from './getChannelOption';

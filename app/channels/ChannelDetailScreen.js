@@ -18,7 +18,7 @@ import { Column } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { CHANNEL_KINDS } from '@/constants/options';
 import { SPACING } from '@/constants/theme';
-import { findCurrentBudget } from '@/domain/budgets';
+import { findCurrentBudget } from '@/domain/budgets/budgets';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';

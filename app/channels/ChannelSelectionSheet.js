@@ -7,7 +7,7 @@ import { ChannelIcon } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Column } from '@/components/Stack';
-import { COMPARED_CHANNEL_LIMITS } from '@/domain/channelComparison';
+import { COMPARED_CHANNEL_LIMITS } from '@/domain/channels/channelComparison';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 const { min, max } = COMPARED_CHANNEL_LIMITS;

@@ -5,7 +5,11 @@ import { ProgressBar } from '@/components/charts/ProgressBar';
 import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
-import { CHANNEL_LABELS, getChannelLabelId, isBelowBreakEven } from '@/domain/channelShares';
+import {
+  CHANNEL_LABELS,
+  getChannelLabelId,
+  isBelowBreakEven,
+} from '@/domain/channels/channelShares';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 export function ShareBars({ channel, mix }) {

@@ -6,7 +6,7 @@ import { EmptyRangeState } from '@/components/entries/EmptyRangeState';
 import { HeaderPill } from '@/components/HeaderPill';
 import { RangeStepper } from '@/components/range/RangeStepper';
 import { Screen } from '@/components/screen/Screen';
-import { COMPARED_CHANNEL_LIMITS } from '@/domain/channelComparison';
+import { COMPARED_CHANNEL_LIMITS } from '@/domain/channels/channelComparison';
 import { hasActivity } from '@/domain/metrics';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';

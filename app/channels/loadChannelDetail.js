@@ -1,4 +1,4 @@
-import { compareBySpend } from '@/domain/channelShares';
+import { compareBySpend } from '@/domain/metrics';
 
 import { loadChannelMix } from './loadChannelMix';
 import { loadCampaignCards } from '../campaigns/loadCampaignCards';

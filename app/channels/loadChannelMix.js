@@ -1,4 +1,5 @@
-import { calculateChannelMix, compareBySpend } from '@/domain/channelShares';
+import { calculateChannelMix } from '@/domain/channels/channelShares';
+import { compareBySpend } from '@/domain/metrics';
 
 /** Reads the result of calculateChannelMix for range, with channels ordered by spend. */
 export async function loadChannelMix(repository, { range }) {

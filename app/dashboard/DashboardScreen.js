@@ -7,13 +7,13 @@ import { useViewStore } from '@/context/viewStore';
 import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
-import { ShareReportButton } from '../report/ShareReportButton';
 import { AddMenuButton } from './AddMenuButton';
 import { ChannelFilter } from './ChannelFilter';
 import { DashboardSignals } from './DashboardSignals';
 import { loadDashboard } from './loadDashboard';
 import { PacingStrip } from './PacingStrip';
 import { PresetBar } from './PresetBar';
+import { ShareReportButton } from '../report/ShareReportButton';
 
 export function DashboardScreen({ navigation }) {
   const channelId = useViewStore((state) => state.channelId);

@@ -12,7 +12,7 @@ import {
   describeBudgetOutlook,
   describeBudgetProgress,
   listBudgetCaveats,
-} from '@/domain/pacingText';
+} from '@/domain/budgets/pacingText';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 

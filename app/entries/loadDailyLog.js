@@ -1,4 +1,4 @@
-import { createLogRows } from '@/domain/dailyLog';
+import { createLogRows } from '@/domain/entries/dailyLog';
 
 /** Reads the log rows of date, and the dates of stripRange that have entries. */
 export async function loadDailyLog(repository, { date, stripRange }) {

@@ -11,10 +11,10 @@ import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
+import { PlanCard } from './budgetPlans/PlanCard';
 import { loadPlanTab } from './loadPlanTab';
 import { NoChannelState } from './NoChannelState';
-import { PlanCard } from './PlanCard';
-import { ScenarioCard } from './ScenarioCard';
+import { ScenarioCard } from './scenarios/ScenarioCard';
 
 // Each key is also the property of loadPlanTab's result that holds the segment's items.
 const SEGMENTS = {

@@ -1,6 +1,6 @@
 import { getTrailingRange } from '@/domain/dates';
-import { createRows } from '@/domain/planRows';
-import { findTarget, listTargets } from '@/domain/planTargets';
+import { createRows } from '@/domain/plans/planRows';
+import { findTarget, listTargets } from '@/domain/plans/planTargets';
 
 /** Returns every plan with its rows, and every scenario with its target and baseline totals. */
 export async function loadPlanTab(repository, { today }) {

@@ -1,4 +1,4 @@
-import { listTargets } from '@/domain/planTargets';
+import { listTargets } from '@/domain/plans/planTargets';
 
 /** Returns every target with its totals in range. */
 export async function loadTargetTotals(repository, range) {

@@ -1,7 +1,7 @@
-import { AppliedPlanScreen } from './AppliedPlanScreen';
-import { PlanEditorScreen } from './PlanEditorScreen';
+import { AppliedPlanScreen } from './budgetPlans/AppliedPlanScreen';
+import { PlanEditorScreen } from './budgetPlans/PlanEditorScreen';
 import { PlanScreen } from './PlanScreen';
-import { ScenarioScreen } from './ScenarioScreen';
+import { ScenarioScreen } from './scenarios/ScenarioScreen';
 
 export const planRoutes = [
   { name: 'Plan', component: PlanScreen, tabIcon: 'calendar' },

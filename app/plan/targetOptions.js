@@ -1,4 +1,4 @@
-import { describeTarget } from '@/domain/planTargets';
+import { describeTarget } from '@/domain/plans/planTargets';
 
 /** Converts a target to an OptionSheet option. */
 export function createTargetOption(target) {

@@ -1,6 +1,6 @@
-import { findOverlappingBudgets } from '@/domain/budgets';
+import { findOverlappingBudgets } from '@/domain/budgets/budgets';
 import { containsDate } from '@/domain/dates';
-import { hasActivity } from '@/domain/metrics';
+import { compareBySpend, hasActivity } from '@/domain/metrics';
 
 import { loadReportScope } from './loadReportScope';
 import { loadOverview } from '../dashboard/loadOverview';
@@ -36,5 +36,5 @@ export async function loadReport(repository, params) {
 }
 
 function rankBySpend(records) {
-  return records.filter(hasActivity).sort((first, second) => second.spendCents - first.spendCents);
+  return records.filter(hasActivity).sort(compareBySpend);
 }

@@ -1,5 +1,5 @@
-import { CHANNEL_LABELS } from '@/domain/channelShares';
-import { PACING_STATUSES } from '@/domain/pacing';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
+import { CHANNEL_LABELS } from '@/domain/channels/channelShares';
 
 /** The content of CalculationsScreen. A term with a tone is shown as the badge that it explains. */
 export const CALCULATION_SECTIONS = [

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { EnvironmentContext } from '@/context/EnvironmentContext';
 import { getDefaultCurrency } from '@/domain/currencies';
-import { createFormatter } from '@/domain/formatter';
+import { createFormatter } from '@/domain/formatting/formatter';
 import { useClockDate } from '@/hooks/useClockDate';
 import { useRevisionQuery } from '@/hooks/useRevisionQuery';
 import { useServices } from '@/hooks/useServices';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { showToast } from '@/context/feedbackStore';
-import { findCurrentBudget } from '@/domain/budgets';
+import { findCurrentBudget } from '@/domain/budgets/budgets';
 import { useToday } from '@/hooks/useEnvironment';
 import { useForm } from '@/hooks/useForm';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';

@@ -47,7 +47,7 @@ export function EntryRow({ row: { entry, isFirst, isLast }, showsCampaign, onPre
         leading={<IconTile icon={icon} tone={tone} />}
         title={title}
         subtitle={subtitle}
-        trailing={<AppText variant="number">{valueText}</AppText>}
+        value={valueText}
         onPress={onPress}
       />
     </View>

@@ -1,4 +1,4 @@
-import { createTimelineRows } from '@/domain/timeline';
+import { createTimelineRows } from '@/domain/entries/timeline';
 
 /** Reads the latest `limit` entries that match filter as timeline rows. */
 export async function loadTimeline(repository, { limit, ...filter }) {

@@ -1,7 +1,7 @@
 import { Line, Text } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
-import { estimateTextWidth } from '@/domain/textWidth';
+import { estimateTextWidth } from '@/domain/formatting/textWidth';
 import { useTheme } from '@/hooks/useTheme';
 
 const LABEL_FONT_SIZE = 11;

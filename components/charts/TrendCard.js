@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GRANULARITIES, listOptions } from '@/constants/options';
 import { SPACING } from '@/constants/theme';
 import { updateViewState, useViewStore } from '@/context/viewStore';
-import { calculateRoas, hasActivity, sumTotals } from '@/domain/metrics';
+import { calculateRoas, hasActivity, isLeadsOnly, sumTotals } from '@/domain/metrics';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
 
 import { AppText } from '../AppText';
@@ -42,7 +42,7 @@ export function TrendCard({ buckets, granularity, onOpenBreakdown }) {
   const spendText = formatMoney(bucket.spendCents);
   const revenueText = formatMoney(bucket.revenueCents);
   const totals = sumTotals(buckets);
-  const showsLeads = conversionEvent === 'leads' && totals.revenueCents === 0;
+  const showsLeads = isLeadsOnly(totals, conversionEvent);
 
   return (
     <Card gap="xs" style={styles.card}>

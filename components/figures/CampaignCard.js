@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { PACING_STATUSES } from '@/domain/pacing';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 
 import { AppText } from '../AppText';

@@ -6,23 +6,23 @@ import { create } from 'zustand';
 
 const usePortalStore = create(() => ({ elementsById: {} }));
 
+function setElement(id, element) {
+  const { elementsById } = usePortalStore.getState();
+  usePortalStore.setState({ elementsById: { ...elementsById, [id]: element } });
+}
+
+function removeElement(id) {
+  const { [id]: removedElement, ...elementsById } = usePortalStore.getState().elementsById;
+  usePortalStore.setState({ elementsById });
+}
+
 /** Renders children in PortalHost, where they have App's contexts but no navigation context. */
 export function Portal({ children }) {
   const id = useId();
 
-  useLayoutEffect(() => {
-    usePortalStore.setState(({ elementsById }) => ({
-      elementsById: { ...elementsById, [id]: children },
-    }));
-  }, [id, children]);
-
-  useLayoutEffect(
-    () => () =>
-      usePortalStore.setState(({ elementsById: { [id]: removedElement, ...elementsById } }) => ({
-        elementsById,
-      })),
-    [id],
-  );
+  useLayoutEffect(() => setElement(id, children), [id, children]);
+  // Removal is a separate effect, so that an update keeps the portal's index in the layers.
+  useLayoutEffect(() => () => removeElement(id), [id]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { PACING_STATUSES } from '@/domain/pacing';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
 
 import { Badge } from '../Badge';
 

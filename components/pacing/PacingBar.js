@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { TONES } from '@/constants/theme';
-import { PACING_STATUSES } from '@/domain/pacing';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 import { AppText } from '../AppText';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { getPeriodRange } from '@/domain/dates';
 import {
   describeBudgetOutlook,
   describeBudgetProgress,
   listBudgetCaveats,
-} from '@/domain/pacingText';
+} from '@/domain/budgets/pacingText';
+import { getPeriodRange } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 import { AppText } from '../AppText';

@@ -9,7 +9,7 @@ import {
   MAX_QUANTITY,
 } from '@/constants/limits';
 import { RESULT_TYPES } from '@/constants/options';
-import { getNextPeriod } from '@/domain/budgets';
+import { getNextPeriod } from '@/domain/budgets/budgets';
 import { getMonthRange, getTrailingRange, listDates } from '@/domain/dates';
 
 import { createDatasetBuilder, getTarget } from './createDatasetBuilder';

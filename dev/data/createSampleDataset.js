@@ -1,4 +1,4 @@
-import { getNextPeriod } from '@/domain/budgets';
+import { getNextPeriod } from '@/domain/budgets/budgets';
 import { containsDate, getPeriodRange } from '@/domain/dates';
 
 import { addChannels } from './addChannels';

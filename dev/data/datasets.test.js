@@ -1,7 +1,7 @@
 import { parseBackup } from '@/domain/backup/parseBackup';
 import { serializeBackup } from '@/domain/backup/serializeBackup';
-import { isCampaignRunningOn } from '@/domain/campaigns';
-import { PACING_STATUSES } from '@/domain/pacing';
+import { PACING_STATUSES } from '@/domain/budgets/pacing';
+import { isCampaignRunningOn } from '@/domain/campaigns/campaigns';
 import { TODAY } from '@/test/builders';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
 

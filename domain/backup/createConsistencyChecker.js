@@ -1,4 +1,4 @@
-import { findOverlappingBudgets } from '../budgets';
+import { findOverlappingBudgets } from '../budgets/budgets';
 import { getPeriodRange } from '../dates';
 import { getNameKey } from '../names';
 import { COLLECTION_NAMES } from './format';

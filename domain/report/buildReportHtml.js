@@ -1,4 +1,4 @@
-import { calculateChannelMix } from '../channelShares';
+import { calculateChannelMix } from '../channels/channelShares';
 import { METRICS } from '../metrics';
 import { html } from './html';
 import { renderPacing, renderSignals } from './renderCards';

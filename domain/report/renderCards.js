@@ -1,10 +1,10 @@
 import { LIGHT_COLORS, TONES } from '@/constants/theme';
 
-import { getPeriodRange } from '../dates';
-import { PACING_STATUSES } from '../pacing';
-import { describeBudgetOutlook, describeBudgetProgress } from '../pacingText';
 import { html } from './html';
 import { renderBadge, renderSection, splitIntoChunks } from './renderSection';
+import { PACING_STATUSES } from '../budgets/pacing';
+import { describeBudgetOutlook, describeBudgetProgress } from '../budgets/pacingText';
+import { getPeriodRange } from '../dates';
 import { describeSignal } from '../signals/describeSignal';
 
 const CARDS_PER_ROW = 2;

@@ -1,8 +1,8 @@
-import { METRICS, sumTotals } from '../metrics';
-import { estimateTextWidth } from '../textWidth';
 import { html } from './html';
 import { renderDot, renderSection, splitIntoChunks } from './renderSection';
 import { CELL_PADDING, TABLE_FONT_SIZE } from './renderStyles';
+import { estimateTextWidth } from '../formatting/textWidth';
+import { METRICS, sumTotals } from '../metrics';
 
 // iOS does not repeat a table's header after a page break, so a long table is a run of short ones.
 const BLOCK_ROW_COUNT = 17;

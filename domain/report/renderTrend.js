@@ -6,9 +6,9 @@ import {
   getLabelIndexes,
   getTrendTicks,
 } from '../chartGeometry';
-import { estimateTextWidth } from '../textWidth';
 import { html } from './html';
 import { renderDot, renderSection } from './renderSection';
+import { estimateTextWidth } from '../formatting/textWidth';
 
 const { border, revenueSeries, spendSeries, textSecondary } = LIGHT_COLORS;
 const WIDTH = 700;

@@ -2,8 +2,7 @@
 // figures }. spendCents is the spend in the rule's window, and figures is the rule's evidence.
 import { SIGNAL_RULE_IDS } from '@/constants/options';
 
-import { compareBySpend } from '../channelShares';
-import { sumTotals, ZERO_TOTALS } from '../metrics';
+import { compareBySpend, sumTotals, ZERO_TOTALS } from '../metrics';
 import { canCompareCpa, meetsCpaRiseRule, meetsScaleRule, meetsWasteRule } from './rules';
 
 /**

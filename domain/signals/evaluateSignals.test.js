@@ -1,7 +1,7 @@
-import { calculateChannelMix } from '../channelShares';
-import { createFormatter } from '../formatter';
+import { calculatePacing } from '../budgets/pacing';
+import { calculateChannelMix } from '../channels/channelShares';
+import { createFormatter } from '../formatting/formatter';
 import { ZERO_TOTALS } from '../metrics';
-import { calculatePacing } from '../pacing';
 import { describeSignal } from './describeSignal';
 import { evaluateSignals } from './evaluateSignals';
 

@@ -1,5 +1,5 @@
 // The thresholds of the signal rules. Ratios are cross-multiplied, so each boundary is exact.
-import { isBelowBreakEven } from '../channelShares';
+import { isBelowBreakEven } from '../channels/channelShares';
 import { getTrailingRange, shiftRangeByDays } from '../dates';
 import { compareProducts } from '../metrics';
 

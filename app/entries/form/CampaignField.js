@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { SelectField } from '@/components/fields/SelectField';
 import { ChannelIcon, IconTile } from '@/components/IconTile';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
-import { getCampaignState } from '@/domain/campaigns';
+import { getCampaignState } from '@/domain/campaigns/campaigns';
 import { useToday } from '@/hooks/useEnvironment';
 
 // In the order of the sheet.

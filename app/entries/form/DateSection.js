@@ -4,7 +4,7 @@ import { DatePickerDialog } from '@/components/fields/DatePickerDialog';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { addDays, getTrailingRange } from '@/domain/dates';
-import { getValuesRange } from '@/domain/entryForm';
+import { getValuesRange } from '@/domain/entries/entryForm';
 import { getMaximumEntryDate } from '@/domain/fieldSchemas';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 

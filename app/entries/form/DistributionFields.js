@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { DateField } from '@/components/fields/DateField';
 import { Column, Row } from '@/components/Stack';
 import { countDays, getMonthRange } from '@/domain/dates';
-import { getEntriesRange, groupEntriesByFigure } from '@/domain/entries';
+import { getEntriesRange, groupEntriesByFigure } from '@/domain/entries/entries';
 import { getMaximumEntryDate } from '@/domain/fieldSchemas';
 import { RANGE_PRESETS } from '@/domain/reportingPeriod';
 import { useFormatter, useSettings, useToday } from '@/hooks/useEnvironment';

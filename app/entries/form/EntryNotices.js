@@ -1,6 +1,6 @@
 import { Notice } from '@/components/Notice';
-import { getEntriesRange, hasIdenticalEntries } from '@/domain/entries';
-import { getValuesRange, isRangeOutsideCampaign } from '@/domain/entryForm';
+import { getEntriesRange, hasIdenticalEntries } from '@/domain/entries/entries';
+import { getValuesRange, isRangeOutsideCampaign } from '@/domain/entries/entryForm';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { requestChoice, showToast } from '@/context/feedbackStore';
-import { applyEntryChanges, getEntriesRange } from '@/domain/entries';
-import { clearTextValues } from '@/domain/entryForm';
+import { applyEntryChanges, getEntriesRange } from '@/domain/entries/entries';
+import { clearTextValues } from '@/domain/entries/entryForm';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
 
@@ -43,7 +43,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
       message: 'Saved. What came back?',
       actionLabel: 'Add result',
       // navigate would change the params of an entry form that is open by then.
-      onAction: () => navigation.push('EntryForm', resultParams),
+      onAction: () => navigation.navigate('EntryForm', resultParams),
     };
     return submitEntries((message) => {
       showToast(isSetup ? setupToast : { message });

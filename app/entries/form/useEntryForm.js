@@ -4,7 +4,7 @@ import {
   createEntryFormSchema,
   createNewEntryValues,
   createStoredEntryValues,
-} from '@/domain/entryForm';
+} from '@/domain/entries/entryForm';
 import { useFormatter, useLocale, useSettings, useToday } from '@/hooks/useEnvironment';
 import { useForm } from '@/hooks/useForm';
 

@@ -7,14 +7,14 @@ import { ColorDot } from '@/components/ColorDot';
 import { Field } from '@/components/fields/Field';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
-import { isCampaignRunningOn } from '@/domain/campaigns';
+import { isCampaignRunningOn } from '@/domain/campaigns/campaigns';
 import {
   getStoredValue,
   isFieldEditable,
   listVisibleFieldIds,
   LOG_FIELDS,
-} from '@/domain/dailyLog';
-import { parseLogRow } from '@/domain/dailyLogChanges';
+} from '@/domain/entries/dailyLog';
+import { parseLogRow } from '@/domain/entries/dailyLogChanges';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 

@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
-import { getStoredValue, listFieldEntries, LOG_FIELDS } from '@/domain/dailyLog';
+import { getStoredValue, listFieldEntries, LOG_FIELDS } from '@/domain/entries/dailyLog';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 import { useTheme } from '@/hooks/useTheme';

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { FittedText } from '@/components/FittedText';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
-import { summariseLog } from '@/domain/dailyLogChanges';
+import { summariseLog } from '@/domain/entries/dailyLogChanges';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 /** The day's running total and Save. While the user types it is the keyboard's toolbar too. */

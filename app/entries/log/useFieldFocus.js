@@ -3,7 +3,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { findAdjacentField, listVisibleFieldIds } from '@/domain/dailyLog';
+import { findAdjacentField, listVisibleFieldIds } from '@/domain/entries/dailyLog';
 import { useSettings } from '@/hooks/useEnvironment';
 
 function getFieldKey({ campaignId, fieldId }) {

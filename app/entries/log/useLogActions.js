@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { requestChoice, showToast } from '@/context/feedbackStore';
-import { getLogChanges, hasLogChanges } from '@/domain/dailyLogChanges';
+import { getLogChanges, hasLogChanges } from '@/domain/entries/dailyLogChanges';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';

@@ -6,9 +6,7 @@ import {
   typeText,
 } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
-const EXTREME = { dataset: 'extreme' };
-const LEADS = { dataset: 'leads', locale: 'de-DE' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
 
 const openList = (page) => openTab(page, 'Campaigns');
 
@@ -117,7 +115,7 @@ export const campaignScenes = [
   },
   {
     name: 'budget-form-failed-save',
-    options: { dataset: 'single' },
+    options: SINGLE,
     async open(page) {
       await openCampaign(page, 'Spring sale');
       await pressButton(page, 'Set a budget');

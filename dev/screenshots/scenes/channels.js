@@ -1,9 +1,6 @@
 import { failRepositoryMethod, openTab, pressButton, selectRadio } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
-const EXTREME = { dataset: 'extreme' };
-const LEADS = { dataset: 'leads', locale: 'de-DE' };
-const SINGLE = { dataset: 'single' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
 
 function openChannels(page) {
   return openTab(page, 'Channels');

@@ -1,6 +1,6 @@
 import { failRepositoryMethod, pressButton, selectRadio } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
 
 export const dashboardScenes = [
   { name: 'onboarding' },
@@ -8,9 +8,9 @@ export const dashboardScenes = [
   { name: 'startup-newer-version', options: { fault: 'newerSchema' } },
   { name: 'dashboard', options: SAMPLE },
   { name: 'dashboard-first-use', open: (page) => pressButton(page, 'Skip for now') },
-  { name: 'dashboard-one-day', options: { dataset: 'single' } },
-  { name: 'dashboard-extreme', options: { dataset: 'extreme' } },
-  { name: 'dashboard-leads', options: { dataset: 'leads', locale: 'de-DE' } },
+  { name: 'dashboard-one-day', options: SINGLE },
+  { name: 'dashboard-extreme', options: EXTREME },
+  { name: 'dashboard-leads', options: LEADS },
   {
     name: 'dashboard-weeks',
     options: SAMPLE,
@@ -33,7 +33,7 @@ export const dashboardScenes = [
   },
   {
     name: 'dashboard-channel-filter',
-    options: { dataset: 'extreme' },
+    options: EXTREME,
     async open(page) {
       await pressButton(page, 'Channel filter, All channels');
       await page.getByRole('dialog').getByRole('radio').last().click();
@@ -43,7 +43,7 @@ export const dashboardScenes = [
   { name: 'breakdown', options: SAMPLE, open: (page) => pressButton(page, 'Breakdown') },
   {
     name: 'breakdown-extreme',
-    options: { dataset: 'extreme' },
+    options: EXTREME,
     async open(page) {
       await selectRadio(page, 'Week');
       await pressButton(page, 'Breakdown');

@@ -1,9 +1,6 @@
 import { failRepositoryMethod, pressButton, selectRadio, typeText } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
-const SINGLE = { dataset: 'single' };
-const EXTREME = { dataset: 'extreme' };
-const LEADS = { dataset: 'leads', locale: 'de-DE' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
 
 /** Returns a scene that chooses optionLabel in the dashboard's add menu, and then runs interact. */
 function createScene(name, options, optionLabel, interact) {

@@ -6,9 +6,7 @@ import {
   typeText,
 } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
-const EXTREME = { dataset: 'extreme' };
-const LEADS = { dataset: 'leads', locale: 'de-DE' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
 
 async function openPlan(page, index = 0) {
   await openTab(page, 'Plan');
@@ -43,7 +41,7 @@ async function openNewScenario(page) {
 
 export const planScenes = [
   { name: 'plan-list', options: SAMPLE, open: (page) => openTab(page, 'Plan') },
-  { name: 'plan-empty', options: { dataset: 'single' }, open: (page) => openTab(page, 'Plan') },
+  { name: 'plan-empty', options: SINGLE, open: (page) => openTab(page, 'Plan') },
   {
     name: 'plan-no-channel',
     async open(page) {

@@ -1,7 +1,8 @@
 import { chooseFile } from '@/test/e2e/chooseFile';
 import { failRepositoryMethod, openTab, pressButton } from '@/test/e2e/preview';
 
-const SAMPLE = { dataset: 'sample' };
+import { EXTREME, LEADS, SAMPLE, SINGLE } from './options';
+
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
 
 async function pressSettingsRow(page, name) {
@@ -26,7 +27,7 @@ export const settingsScenes = [
   { name: 'settings', options: SAMPLE, open: (page) => openTab(page, 'Settings') },
   {
     name: 'settings-currency-dialog',
-    options: { dataset: 'leads', locale: 'de-DE' },
+    options: LEADS,
     async open(page) {
       await openTab(page, 'Settings');
       await page.getByRole('combobox', { name: 'Currency' }).selectOption('CHF');
@@ -39,7 +40,7 @@ export const settingsScenes = [
   },
   {
     name: 'settings-calculations',
-    options: { dataset: 'single' },
+    options: SINGLE,
     open: (page) => pressSettingsRow(page, 'How figures are calculated'),
   },
   { name: 'restore', open: (page) => pressButton(page, 'Restore a backup') },
@@ -53,12 +54,12 @@ export const settingsScenes = [
   { name: 'restore-summary', options: SAMPLE, open: chooseBackup },
   {
     name: 'restore-invalid-file',
-    options: { dataset: 'single' },
+    options: SINGLE,
     open: (page) => chooseBackup(page, 'package.json'),
   },
   {
     name: 'restore-progress',
-    options: { dataset: 'single' },
+    options: SINGLE,
     async open(page) {
       await chooseBackup(page);
       await suspendRepositoryMethod(page, 'replaceAllRecords');
@@ -68,7 +69,7 @@ export const settingsScenes = [
   { name: 'report', options: SAMPLE, open: (page) => pressButton(page, 'Share report') },
   {
     name: 'report-progress',
-    options: { dataset: 'extreme' },
+    options: EXTREME,
     async open(page) {
       await pressButton(page, 'Share report');
       await suspendRepositoryMethod(page, 'getTotalsByBucketKey');

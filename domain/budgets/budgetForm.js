@@ -1,0 +1,51 @@
+// The budget fields hold { amount, periodStart, periodEnd }, where amount is text. They parse to a
+// draft of { amountCents, periodStart, periodEnd }, where amountCents is null for empty text.
+import * as z from 'zod';
+
+import { findOverlappingBudgets } from './budgets';
+import { addMonths, getMonthRange, getPeriodRange, rangesOverlap } from '../dates';
+import { createAmountTextSchema } from '../fieldSchemas';
+import { budgetShape, createDateOrderCheck } from '../schemas';
+
+export function createBudgetFieldsSchema(decimalSeparator, { isOptional }) {
+  return z
+    .object({
+      amount: createAmountTextSchema(decimalSeparator, { isOptional }),
+      periodStart: budgetShape.periodStart,
+      periodEnd: budgetShape.periodEnd,
+    })
+    .check(createDateOrderCheck('periodStart', 'periodEnd'))
+    .transform(({ amount, ...period }) => ({ ...period, amountCents: amount }));
+}
+
+/** Returns the period of the calendar month that is monthOffset months after that of today. */
+export function getMonthPeriod(today, monthOffset) {
+  const { startDate, endDate } = getMonthRange(addMonths(today, monthOffset));
+  return { periodStart: startDate, periodEnd: endDate };
+}
+
+/** Returns the field values that show budget, or an empty amount for this month if it is null. */
+export function getBudgetFieldValues(budget, today, { formatAmountInput }) {
+  const { periodStart, periodEnd } = budget ?? getMonthPeriod(today, 0);
+  return { amount: formatAmountInput(budget?.amountCents ?? null), periodStart, periodEnd };
+}
+
+/**
+ * Returns what saving draft does to a target's budgets. shownBudget is the one that the fields
+ * opened with, or null. `budget` and deletedBudgetId are the repository's budgetChange,
+ * replacedBudgets are deleted by overlap, and keepsShownBudget means that `budget` is an addition.
+ */
+export function resolveBudgetChange(draft, { budgets, shownBudget }) {
+  const range = getPeriodRange(draft);
+  const isShownPeriod = shownBudget !== null && rangesOverlap(getPeriodRange(shownBudget), range);
+  const editedId = isShownPeriod ? shownBudget.id : undefined;
+
+  if (draft.amountCents === null) {
+    return { deletedBudgetId: editedId, replacedBudgets: [], keepsShownBudget: false };
+  }
+  return {
+    budget: { ...draft, id: editedId },
+    replacedBudgets: findOverlappingBudgets(budgets, range).filter(({ id }) => id !== editedId),
+    keepsShownBudget: shownBudget !== null && !isShownPeriod,
+  };
+}

@@ -1,0 +1,81 @@
+import { TODAY } from '@/test/builders';
+
+import { getTrailingRange } from '../dates';
+import { createEntryFormSchema, isRangeOutsideCampaign } from './entryForm';
+import { getFieldErrors } from '../fieldSchemas';
+
+const SHARED_VALUES = { campaignId: 'campaign', date: TODAY, range: null };
+const VALID_VALUES = {
+  spend: { ...SHARED_VALUES, category: 'media', amount: '19.99', note: '' },
+  result: { ...SHARED_VALUES, type: 'sales', quantity: '4', revenue: '300' },
+};
+
+function parseValues(entryType, changes) {
+  const options = { entryType, campaignIds: ['campaign'], today: TODAY, decimalSeparator: '.' };
+  return createEntryFormSchema(options).safeParse({ ...VALID_VALUES[entryType], ...changes });
+}
+
+test('parses spend values to one entry in stored units', () => {
+  expect(parseValues('spend', { note: ' Invoice 7 ' }).data).toEqual([
+    {
+      entryType: 'spend',
+      campaignId: 'campaign',
+      date: TODAY,
+      category: 'media',
+      amountCents: 19_99,
+      note: 'Invoice 7',
+    },
+  ]);
+});
+
+test.each([
+  ['300', 300_00],
+  ['0', 0],
+  ['', null],
+])('parses the revenue %p to %p', (revenue, revenueCents) => {
+  expect(parseValues('result', { revenue }).data).toMatchObject([{ quantity: 4, revenueCents }]);
+});
+
+test.each(['300', 'abc'])('ignores the revenue %p when the type is not sales', (revenue) => {
+  const { data } = parseValues('result', { type: 'clicks', revenue });
+
+  expect(data).toMatchObject([{ revenueCents: null }]);
+});
+
+test('accepts a range of 366 days', () => {
+  const { data } = parseValues('spend', { range: getTrailingRange(TODAY, 366) });
+
+  expect(data).toHaveLength(366);
+});
+
+test.each([
+  [{ campaignId: null }, { campaignId: 'Choose a campaign' }],
+  [{ campaignId: 'deleted' }, { campaignId: 'Choose a campaign' }],
+  [{ amount: '0' }, { amount: 'Enter an amount above 0' }],
+  [{ note: 'x'.repeat(201) }, { note: 'Use at most 200 characters' }],
+  [{ date: '2028-03-19' }, { date: 'Choose a date at most 1 year ahead' }],
+  [{ range: getTrailingRange(TODAY, 367) }, { 'range.endDate': 'Spread over at most 366 days' }],
+  [
+    { range: getTrailingRange('2028-03-19', 7) },
+    { 'range.endDate': 'Choose a date at most 1 year ahead' },
+  ],
+  [
+    { range: { startDate: TODAY, endDate: '2027-03-17' } },
+    { 'range.endDate': 'The end date must be on or after the start date' },
+  ],
+])('rejects spend values case %# with its field error', (changes, expectedErrors) => {
+  expect(getFieldErrors(parseValues('spend', changes).error)).toEqual(expectedErrors);
+});
+
+test.each([
+  ['2027-03-01', '2027-03-31', false],
+  ['2027-02-28', '2027-03-31', true],
+  ['2027-03-01', '2027-04-01', true],
+])(
+  'isRangeOutsideCampaign for %s to %s in a March campaign is %p',
+  (startDate, endDate, expected) => {
+    const campaign = { startDate: '2027-03-01', endDate: '2027-03-31' };
+
+    expect(isRangeOutsideCampaign({ startDate, endDate }, campaign)).toBe(expected);
+  },
+);
