@@ -11,14 +11,17 @@ export function SampleDataBar({ onLoaded }) {
   const [isDismissed, setIsDismissed] = useState(previewOptions.bar === 'off');
 
   useEffect(() => {
+    if (isDismissed) return undefined;
+    let unsubscribe;
     async function watchChannels(repository) {
       const updateIsEmpty = async () => setIsEmpty((await repository.listChannels()).length === 0);
-      repository.subscribe(updateIsEmpty);
+      unsubscribe = repository.subscribe(updateIsEmpty);
       await updateIsEmpty();
     }
     // App shows the error when the database cannot be opened.
     devServices.openRepository().then(watchChannels, () => {});
-  }, []);
+    return () => unsubscribe?.();
+  }, [isDismissed]);
 
   async function handleLoad() {
     setIsEmpty(false);

@@ -1,6 +1,7 @@
 import { TrendCard } from '@/components/charts/TrendCard';
 import { EmptyRangeState } from '@/components/entries/EmptyRangeState';
 import { HeaderKpiTiles, SheetKpiTiles } from '@/components/figures/KpiTiles';
+import { QueryStatus } from '@/components/QueryStatus';
 import { RangeStepper } from '@/components/range/RangeStepper';
 import { Screen } from '@/components/screen/Screen';
 import { useViewStore } from '@/context/viewStore';
@@ -9,16 +10,23 @@ import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { AddMenuButton } from './AddMenuButton';
 import { ChannelFilter } from './ChannelFilter';
-import { DashboardSignals } from './DashboardSignals';
 import { loadDashboard } from './loadDashboard';
 import { PacingStrip } from './PacingStrip';
 import { PresetBar } from './PresetBar';
 import { ShareReportButton } from '../report/ShareReportButton';
+import { loadSignalList } from '../signals/loadSignalList';
+import { TopSignals } from '../signals/TopSignals';
 
 export function DashboardScreen({ navigation }) {
   const channelId = useViewStore((state) => state.channelId);
-  const query = useRepositoryQuery(loadDashboard, { ...useOverviewParams(), channelId });
+  const params = useOverviewParams();
+  const query = useRepositoryQuery(loadDashboard, { ...params, channelId });
+  // A separate query, because signals ignore the range. It is second, so the tiles load first.
+  const signalQuery = useRepositoryQuery(loadSignalList, { today: params.today, channelId });
   const { data } = query;
+  const signalData = signalQuery.data;
+  // Under the empty state, a second message about missing data would add nothing.
+  const showsSignals = data && signalData && (data.hasEntries || signalData.signals.length > 0);
   // The header tiles are laid out while the first query runs, so that the sheet does not jump.
   const showsTiles = data ? data.hasEntries : !query.error;
   const tileProps = { totals: data?.totals, comparisonTotals: data?.comparisonTotals };
@@ -55,7 +63,8 @@ export function DashboardScreen({ navigation }) {
       )}
       {data?.hasEntries === false && <EmptyRangeState />}
       {data?.budgets.length > 0 && <PacingStrip budgets={data.budgets} />}
-      {data && <DashboardSignals channelId={data.channelId} hasEntries={data.hasEntries} />}
+      {data && <QueryStatus query={signalQuery} />}
+      {showsSignals && <TopSignals signalData={signalData} channelId={signalData.channelId} />}
     </Screen>
   );
 }

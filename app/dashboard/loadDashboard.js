@@ -1,14 +1,13 @@
 import { loadOverview } from './loadOverview';
+import { loadChannelScope } from '../channels/loadChannelScope';
 
 /** params are those of useOverviewParams, with channelId, which is null for all channels. */
-export async function loadDashboard(repository, { channelId, ...params }) {
-  const channels = await repository.listChannels();
-  // The filtered channel may have been deleted, in which case the filter no longer applies.
-  const channel = channels.find(({ id }) => id === channelId) ?? null;
-  const scope = channel && { targetType: 'channel', targetId: channel.id };
-  const [overview, budgets] = await Promise.all([
-    loadOverview(repository, { ...params, scope }),
-    repository.listBudgetsForRange({ ...params, channelId: channel?.id }),
+export async function loadDashboard(repository, params) {
+  const filter = await loadChannelScope(repository, params);
+  const [overview, budgets, channels] = await Promise.all([
+    loadOverview(repository, { ...params, scope: filter.scope }),
+    repository.listBudgetsForRange({ ...params, channelId: filter.channelId }),
+    repository.listChannels(),
   ]);
-  return { ...overview, budgets, channels, channel, channelId: channel?.id ?? null, scope };
+  return { ...overview, ...filter, budgets, channels };
 }

@@ -11,14 +11,14 @@ import { useFormatter } from '@/hooks/useEnvironment';
 import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
-import { loadReportScope } from './loadReportScope';
 import { useReportSharing } from './useReportSharing';
+import { loadChannelScope } from '../channels/loadChannelScope';
 
 export function ReportSheet({ channelId, onClose }) {
   const { formatRange } = useFormatter();
   const params = { ...useOverviewParams(), channelId };
   const { range, granularity, today } = params;
-  const query = useRepositoryQuery(loadReportScope, { channelId });
+  const query = useRepositoryQuery(loadChannelScope, { channelId });
   const channel = query.data?.channel;
   const { shareReport, cancel, pendingFormat, progress, hasFailed } = useReportSharing({
     params,

@@ -2,7 +2,7 @@ import { findOverlappingBudgets } from '@/domain/budgets/budgets';
 import { containsDate } from '@/domain/dates';
 import { compareBySpend, hasActivity } from '@/domain/metrics';
 
-import { loadReportScope } from './loadReportScope';
+import { loadChannelScope } from '../channels/loadChannelScope';
 import { loadOverview } from '../dashboard/loadOverview';
 import { loadSignals } from '../signals/loadSignals';
 
@@ -12,8 +12,7 @@ import { loadSignals } from '../signals/loadSignals';
  */
 export async function loadReport(repository, params) {
   const { range, comparisonRange, today } = params;
-  const { channel, scope } = await loadReportScope(repository, params);
-  const channelId = channel?.id;
+  const { channel, channelId, scope } = await loadChannelScope(repository, params);
   const [overview, channels, campaigns, budgets, signalResult] = await Promise.all([
     loadOverview(repository, { ...params, scope }),
     channel ? [] : repository.listChannelTotals({ range }),

@@ -1,7 +1,7 @@
 import { hasActivity } from '@/domain/metrics';
 import { createCsvBuilder } from '@/domain/report/createCsvBuilder';
 
-import { loadReportScope } from './loadReportScope';
+import { loadChannelScope } from '../channels/loadChannelScope';
 
 /**
  * Returns the CSV text for the campaigns with activity in the range. params are those of
@@ -13,7 +13,7 @@ export async function loadReportCsv(
   { currency, decimalSeparator, onProgress },
 ) {
   const { range, granularity, weekStart } = params;
-  const { scope } = await loadReportScope(repository, params);
+  const { scope } = await loadChannelScope(repository, params);
   const [buckets, allCampaigns] = await Promise.all([
     repository.listBuckets({ scope, range, granularity, weekStart }),
     repository.listCampaignTotals({ scope, range }),

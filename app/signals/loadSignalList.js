@@ -1,8 +1,8 @@
 import { loadSignals } from './loadSignals';
+import { loadChannelScope } from '../channels/loadChannelScope';
 
-/** Reads the result of loadSignals with its `channel`, which is null for all channels. */
+/** Returns the result of loadSignals for a channel filter, with the filter's channel. */
 export async function loadSignalList(repository, { today, channelId }) {
-  // The channel may have been deleted, in which case the filter no longer applies.
-  const channel = channelId ? await repository.getChannel(channelId) : null;
-  return { ...(await loadSignals(repository, { today, channelId: channel?.id })), channel };
+  const filter = await loadChannelScope(repository, { channelId });
+  return { ...(await loadSignals(repository, { today, channelId: filter.channelId })), ...filter };
 }
