@@ -1,7 +1,6 @@
-import { addBudget, addCampaign, addChannel, addSpendEntry, TODAY } from '@/test/builders';
+import { addBudget, addCampaign, addChannel, addSpendEntry, APRIL, TODAY } from '@/test/builders';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
 
-const APRIL = { periodStart: '2027-04-01', periodEnd: '2027-04-30' };
 const MARCH_TO_DATE = { startDate: '2027-03-01', endDate: TODAY };
 
 let repository;

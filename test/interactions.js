@@ -15,6 +15,16 @@ export function pressButton(name) {
   return fireAndFlush(screen.getByRole('button', { name }), 'press');
 }
 
+/** Presses the button twice before the app can respond to the first press. */
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
 /** Selects a chip, a segment or a sheet option. */
 export function selectRadio(name) {
   return fireAndFlush(screen.getByRole('radio', { name }), 'press');
@@ -46,4 +56,59 @@ export async function pickOption(label, optionLabel) {
 /** Returns queries scoped to the KPI tile of metricId. */
 export function getKpiTile(metricId) {
   return within(screen.getByTestId(`kpi-${metricId}`));
+}
+
+/** Chooses optionLabel in the menu of the dashboard's floating button. */
+export async function openAddMenuOption(optionLabel) {
+  await pressButton('Add figures');
+  await pressButton(optionLabel);
+}
+
+/** From the dashboard, opens the entry row rowName of this month's breakdown. */
+export async function openStoredEntry(rowName) {
+  await pressButton('Breakdown');
+  await selectRadio('Month');
+  await pressButton(/^Mar 1 – Mar 18: /);
+  await pressButton(rowName);
+}
+
+/** Opens the detail screen of the first campaign in the Campaigns tab. */
+export async function openFirstCampaign() {
+  await openTab('Campaigns');
+  await fireAndFlush(screen.getAllByTestId('campaign-card')[0], 'press');
+}
+
+export async function openFirstCampaignForm() {
+  await openFirstCampaign();
+  await pressButton('Edit campaign');
+}
+
+/** Returns queries scoped to the pacing card. */
+export function getPacingCard() {
+  return within(screen.getByTestId('pacing-card'));
+}
+
+export function openPacingCard() {
+  return fireAndFlush(screen.getByTestId('pacing-card'), 'press');
+}
+
+/** Opens the only plan in the Plan tab. */
+export async function openPlan() {
+  await openTab('Plan');
+  await fireAndFlush(screen.getByTestId('plan-card'), 'press');
+}
+
+export async function openNewPlan() {
+  await openTab('Plan');
+  await pressButton('New plan');
+}
+
+export async function applyOpenPlan() {
+  await pressButton('Apply plan');
+  await pressButton('Apply');
+}
+
+export async function openScenarioList() {
+  await openTab('Plan');
+  await selectRadio('Scenarios');
 }

@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { getMonthPeriod } from '@/domain/budgets/budgetForm';
 import { addBudget, addCampaign, addSpendEntry, TODAY } from '@/test/builders';
-import { getPacingCard, openFirstCampaign, openPacingCard } from '@/test/campaignInteractions';
-import { pressButton, typeText } from '@/test/interactions';
+import {
+  getPacingCard,
+  openFirstCampaign,
+  openPacingCard,
+  pressButton,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 let repository;

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { addBudget, addCampaign, addChannel, addSpendEntry, TODAY } from '@/test/builders';
-import { openFirstCampaignForm, openPacingCard } from '@/test/campaignInteractions';
-import { openTab, pickDate, pressButton, selectRadio, typeText } from '@/test/interactions';
+import { addBudget, addCampaign, addChannel, addSpendEntry, APRIL, TODAY } from '@/test/builders';
+import {
+  openFirstCampaignForm,
+  openPacingCard,
+  openTab,
+  pickDate,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
-
-const APRIL = { periodStart: '2027-04-01', periodEnd: '2027-04-30' };
 
 let repository;
 

@@ -5,10 +5,17 @@ import {
   addCampaign,
   addResultEntry,
   addSpendEntry,
+  FEBRUARY,
   getDateDaysAgo,
 } from '@/test/builders';
-import { openFirstCampaign } from '@/test/campaignInteractions';
-import { fireAndFlush, openTab, pressButton, selectRadio, typeText } from '@/test/interactions';
+import {
+  fireAndFlush,
+  openFirstCampaign,
+  openTab,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 let repository;
@@ -187,8 +194,7 @@ describe('detail', () => {
   });
 
   test('reaches an ended budget when there is no current one', async () => {
-    const february = { periodStart: '2027-02-01', periodEnd: '2027-02-28' };
-    await addBudget(repository, { targetId: campaignId, ...february });
+    await addBudget(repository, { targetId: campaignId, ...FEBRUARY });
     await renderDetail();
 
     await pressButton('Past budgets');

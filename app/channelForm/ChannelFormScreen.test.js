@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { addBudget, addCampaign, addChannel, addSpendEntry, TODAY } from '@/test/builders';
-import { openFirstCampaignForm } from '@/test/campaignInteractions';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
-import { openTab, pickOption, pressButton, selectRadio, typeText } from '@/test/interactions';
+import {
+  openFirstCampaignForm,
+  openTab,
+  pickOption,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 describe('first-use sequence', () => {

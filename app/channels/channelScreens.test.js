@@ -4,11 +4,13 @@ import {
   addBudget,
   addCampaign,
   addChannel,
+  addChannelWithTotals,
+  addDayTotals,
   addResultEntry,
   addSpendEntry,
+  FEBRUARY,
   getDateDaysAgo,
 } from '@/test/builders';
-import { addChannelWithTotals, addDayTotals } from '@/test/channelFixtures';
 import { fireAndFlush, getKpiTile, openTab, pressButton, selectRadio } from '@/test/interactions';
 import { createOnboardedRepository, flushUpdates, renderApp } from '@/test/renderApp';
 
@@ -78,7 +80,7 @@ describe('Channels', () => {
 });
 
 describe('channel detail', () => {
-  let email;
+  let emailChannelId;
 
   async function openChannel(name) {
     await openChannels();
@@ -86,7 +88,7 @@ describe('channel detail', () => {
   }
 
   beforeEach(async () => {
-    [email] = await addChannels(['Email', 'Meta']);
+    [{ channelId: emailChannelId }] = await addChannels(['Email', 'Meta']);
   });
 
   test("totals only the channel's entries", async () => {
@@ -108,8 +110,7 @@ describe('channel detail', () => {
   });
 
   test('lists an ended budget with its final status', async () => {
-    const period = { periodStart: '2027-02-01', periodEnd: '2027-02-28' };
-    await addBudget(repository, { ...period, targetType: 'channel', targetId: email.channelId });
+    await addBudget(repository, { ...FEBRUARY, targetType: 'channel', targetId: emailChannelId });
 
     await openChannel('Email');
 
@@ -128,7 +129,7 @@ describe('channel detail', () => {
   test('reports the deletion of its channel', async () => {
     await openChannel('Email');
 
-    await act(() => repository.deleteChannelWithCampaigns(email.channelId));
+    await act(() => repository.deleteChannelWithCampaigns(emailChannelId));
     await flushUpdates();
 
     expect(screen.getByText('Channel deleted')).toBeOnTheScreen();

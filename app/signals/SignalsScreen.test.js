@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { addDays } from '@/domain/dates';
-import { addBudget, addCampaign, addSpendEntry, TODAY } from '@/test/builders';
-import { addChannelWithTotals } from '@/test/channelFixtures';
+import {
+  addBudget,
+  addCampaign,
+  addChannelWithTotals,
+  addSpendEntry,
+  TODAY,
+} from '@/test/builders';
 import { fireAndFlush, pressButton, selectRadio } from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 

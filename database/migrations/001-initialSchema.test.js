@@ -1,4 +1,12 @@
-import { addBudget, addCampaign, addChannel, addResultEntry, addSpendEntry } from '@/test/builders';
+import {
+  addBudget,
+  addCampaign,
+  addChannel,
+  addPlan,
+  addResultEntry,
+  addScenario,
+  addSpendEntry,
+} from '@/test/builders';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
 
 let repository;
@@ -82,19 +90,9 @@ describe('cascades', () => {
     for (const target of targets) {
       await addBudget(repository, target);
       await repository.dismissSignal({ ...target, ruleId: 'pacing', dismissedUntil: '2027-04-01' });
-      await repository.saveScenario({
-        ...target,
-        name: 'Scale',
-        baselineDays: 30,
-        budgetChangePct: 20,
-        ctrChangePct: 0,
-      });
+      await addScenario(repository, target);
     }
-    await repository.saveBudgetPlan({
-      name: 'April',
-      periodStart: '2027-04-01',
-      periodEnd: '2027-04-30',
-      status: 'draft',
+    await addPlan(repository, {
       allocations: targets.map((target) => ({ ...target, amountCents: 100 })),
     });
   });

@@ -1,5 +1,4 @@
-import { TODAY } from '@/test/builders';
-import { createPacedBudget } from '@/test/createPacedBudget';
+import { createBudgetWithPacing, TODAY } from '@/test/builders';
 
 import { createBudgetGeometry, createBudgetSeries, listBudgetAxisLabels } from './budgetChart';
 import { createDateFormatter } from '../formatting/dateFormatting';
@@ -9,7 +8,7 @@ const TEN_YEARS = { periodStart: '2020-01-01', periodEnd: '2029-12-31' };
 
 function createSeries(overrides, spendEntries = []) {
   const spendByDate = new Map(spendEntries);
-  return createBudgetSeries(createPacedBudget(overrides, spendByDate), spendByDate);
+  return createBudgetSeries(createBudgetWithPacing(overrides, spendByDate), spendByDate);
 }
 
 describe('createBudgetSeries', () => {
@@ -82,7 +81,7 @@ test.each([
 ])('listBudgetAxisLabels labels a period of %s', (_, period, expected) => {
   const formatter = createDateFormatter({ languageTag: 'en-US', today: TODAY });
 
-  const labels = listBudgetAxisLabels(createPacedBudget(period), formatter);
+  const labels = listBudgetAxisLabels(createBudgetWithPacing(period), formatter);
 
   expect(labels.map(({ text }) => text)).toEqual(expected);
 });

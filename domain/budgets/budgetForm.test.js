@@ -1,9 +1,7 @@
+import { APRIL, MARCH, MAY } from '@/test/builders';
+
 import { createBudgetFieldsSchema, getMonthPeriod, resolveBudgetChange } from './budgetForm';
 import { getFieldErrors } from '../fieldSchemas';
-
-const MARCH = { periodStart: '2027-03-01', periodEnd: '2027-03-31' };
-const APRIL = { periodStart: '2027-04-01', periodEnd: '2027-04-30' };
-const MAY = { periodStart: '2027-05-01', periodEnd: '2027-05-31' };
 
 describe('createBudgetFieldsSchema', () => {
   const schema = createBudgetFieldsSchema('.', { isOptional: true });

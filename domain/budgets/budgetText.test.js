@@ -1,16 +1,9 @@
-import { TODAY } from '@/test/builders';
-import { createPacedBudget } from '@/test/createPacedBudget';
+import { createBudgetWithPacing, createTestFormatter, TODAY } from '@/test/builders';
 
 import { getMonthPeriod } from './budgetForm';
 import { describeBudgetFinish, describeBudgetPeriod, describeReplacedBudgets } from './budgetText';
-import { createFormatter } from '../formatting/formatter';
 
-const formatter = createFormatter({
-  languageTag: 'en-US',
-  decimalSeparator: '.',
-  currency: 'USD',
-  today: TODAY,
-});
+const formatter = createTestFormatter();
 
 function createMonthlyBudgets(length) {
   return Array.from({ length }, (_, index) => ({
@@ -45,7 +38,7 @@ test.each([
   ['Starts Mar 20', { periodStart: '2027-03-20' }, []],
   ['Add today’s spend to see a projection', { periodStart: TODAY }, []],
 ])('describeBudgetFinish returns "%s"', (expected, period, spendEntries) => {
-  const budget = createPacedBudget(period, new Map(spendEntries));
+  const budget = createBudgetWithPacing(period, new Map(spendEntries));
 
   expect(describeBudgetFinish(budget, formatter)).toBe(expected);
 });

@@ -1,3 +1,5 @@
+import { MARCH } from '@/test/builders';
+
 import {
   findBudgetForRange,
   findCurrentBudget,
@@ -6,7 +8,6 @@ import {
 } from './budgets';
 
 const JANUARY = { periodStart: '2027-01-01', periodEnd: '2027-01-31' };
-const MARCH = { periodStart: '2027-03-01', periodEnd: '2027-03-31' };
 const BUDGETS = [JANUARY, MARCH];
 
 test.each([

@@ -1,21 +1,14 @@
+import { APRIL, createTestFormatter, MAY, TODAY } from '@/test/builders';
+
 import { getFieldErrors } from '../fieldSchemas';
 import { changePeriod, createInitialValues, createPlanFormSchema } from './planForm';
 import { PLAN_PERIOD_PRESETS } from './planPeriods';
-import { createFormatter } from '../formatting/formatter';
 
-const today = '2027-03-18';
-const formatter = createFormatter({
-  languageTag: 'en-US',
-  decimalSeparator: '.',
-  currency: 'USD',
-  today,
-});
-const APRIL = { periodStart: '2027-04-01', periodEnd: '2027-04-30' };
-const MAY = { periodStart: '2027-05-01', periodEnd: '2027-05-31' };
+const formatter = createTestFormatter();
 
 describe('schema', () => {
   const targets = [{ targetType: 'channel', targetId: 'meta' }];
-  const schema = createPlanFormSchema({ targets, today, decimalSeparator: '.' });
+  const schema = createPlanFormSchema({ targets, today: TODAY, decimalSeparator: '.' });
   const values = { name: 'Plan', ...APRIL, amountTexts: { meta: '' } };
 
   test('converts an empty row to a null amount', () => {
@@ -50,7 +43,7 @@ test.each([
 describe('copy', () => {
   function copyPlan(overrides) {
     const sourcePlan = { name: 'Plan', ...MAY, status: 'draft', allocations: [], ...overrides };
-    return createInitialValues({ plan: null, sourcePlan }, today, formatter);
+    return createInitialValues({ plan: null, sourcePlan }, TODAY, formatter);
   }
 
   test('of a draft keeps its period', () => {

@@ -1,9 +1,8 @@
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { APRIL, MARCH } from '@/test/builders';
 
 import { allocateFromBudgets, allocateFromSpend } from './planTemplates';
 
-const MARCH = { periodStart: '2027-03-01', periodEnd: '2027-03-31' };
-const APRIL = { periodStart: '2027-04-01', periodEnd: '2027-04-30' };
 const SECOND_QUARTER = { periodStart: '2027-04-01', periodEnd: '2027-06-30' };
 const TEN_DAYS = { periodStart: '2027-04-01', periodEnd: '2027-04-10' };
 const CHANNEL = { targetType: 'channel', targetId: 'meta', spendCents: 3000_00 };

@@ -1,11 +1,10 @@
+import { createTestFormatter, MARCH, TODAY } from '@/test/builders';
+
 import { calculatePacing } from '../budgets/pacing';
 import { calculateChannelMix } from '../channels/channelShares';
-import { createFormatter } from '../formatting/formatter';
 import { ZERO_TOTALS } from '../metrics';
 import { describeSignal } from './describeSignal';
 import { evaluateSignals } from './evaluateSignals';
-
-const TODAY = '2027-03-18';
 
 // Each record's id is its name.
 function createChannel(name, spendCents = 0, revenueCents = 0) {
@@ -23,7 +22,7 @@ function createCampaign(name, recentSpendCents) {
 
 /** Meta's budget of 6,200.00 for March, of which 3,600.00 is expected by TODAY. */
 function createBudget(actualCents) {
-  const budget = { amountCents: 6200_00, periodStart: '2027-03-01', periodEnd: '2027-03-31' };
+  const budget = { amountCents: 6200_00, ...MARCH };
   const spend = { actualCents, scheduledCents: 0, hasSpendToday: true };
   return {
     targetType: 'channel',
@@ -128,8 +127,7 @@ describe('evaluateSignals', () => {
 });
 
 describe('describeSignal', () => {
-  const locale = { languageTag: 'en-US', decimalSeparator: '.' };
-  const formatter = createFormatter({ ...locale, currency: 'USD', today: TODAY });
+  const formatter = createTestFormatter();
 
   function describeFixture(fixture, ruleId) {
     const signal = evaluateFixture(fixture).signals.find((other) => other.ruleId === ruleId);

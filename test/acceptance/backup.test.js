@@ -1,8 +1,8 @@
-import { readFixtureRecords } from '../backupFixtures';
-import { addCampaign, addResultEntry, addSpendEntry } from '../builders';
-import { createPickedFile } from '../fakes/createFakeFiles';
-import { getKpiTile, openTab, pressButton } from '../interactions';
-import { createOnboardedRepository, renderApp } from '../renderApp';
+import { readFixtureRecords } from '@/test/backupFixtures';
+import { addCampaign, addResultEntry, addSpendEntry } from '@/test/builders';
+import { createPickedFile } from '@/test/fakes/createFakeFiles';
+import { getKpiTile, openTab, pressButton } from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 async function exportEraseAndImport(repository) {
   const { files } = await renderApp(repository);

@@ -1,10 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { addBudget, addCampaign, addSpendEntry, getDateDaysAgo } from '../builders';
-import { getPacingCard, openFirstCampaign } from '../campaignInteractions';
-import { createInMemoryRepository } from '../fakes/createInMemoryRepository';
-import { openTab, pickDate, pressButton, selectRadio, typeText } from '../interactions';
-import { createOnboardedRepository, renderApp } from '../renderApp';
+import { addBudget, addCampaign, addSpendEntry, getDateDaysAgo } from '@/test/builders';
+import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
+import {
+  getPacingCard,
+  openFirstCampaign,
+  openTab,
+  pickDate,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 // Today is day 5 of these 10 days.
 const PERIOD = { periodStart: getDateDaysAgo(4), periodEnd: getDateDaysAgo(-5) };

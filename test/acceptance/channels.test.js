@@ -1,9 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getDateDaysAgo } from '../builders';
-import { addChannelWithTotals, addDayTotals } from '../channelFixtures';
-import { openTab, pressButton } from '../interactions';
-import { createOnboardedRepository, renderApp } from '../renderApp';
+import { addChannelWithTotals, addDayTotals, getDateDaysAgo } from '@/test/builders';
+import { openTab, pressButton } from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 let repository;
 

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCampaign, addResultEntry, addSpendEntry } from '../builders';
-import { openAddMenuOption, openStoredEntry } from '../entryInteractions';
-import { getKpiTile, pressButton, selectRadio, typeText } from '../interactions';
-import { createOnboardedRepository, renderApp } from '../renderApp';
+import { addCampaign, addResultEntry, addSpendEntry } from '@/test/builders';
+import {
+  getKpiTile,
+  openAddMenuOption,
+  openStoredEntry,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 let repository;
 let campaignId;

@@ -1,11 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { addBudget } from '../builders';
-import { fireAndFlush, openTab, pressButton, selectRadio, typeText } from '../interactions';
-import { addBaseline, addPlan, allocateToChannel, APRIL, openPlan } from '../planFixtures';
-import { createOnboardedRepository, renderApp } from '../renderApp';
+import { addBaseline, addBudget, addPlan, allocateToChannel, APRIL } from '@/test/builders';
+import {
+  applyOpenPlan,
+  fireAndFlush,
+  getPacingCard,
+  openPlan,
+  openScenarioList,
+  pressButton,
+  typeText,
+} from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
-const TODAY = '2027-03-20';
+const APPLICATION_DATE = '2027-03-20';
 
 let repository;
 let channelId;
@@ -16,7 +23,7 @@ beforeEach(async () => {
 });
 
 function listChannelBudgets() {
-  return repository.listTargetBudgets({ targetId: channelId, today: TODAY });
+  return repository.listTargetBudgets({ targetId: channelId, today: APPLICATION_DATE });
 }
 
 async function pressRepeatedly(name, pressCount) {
@@ -25,8 +32,7 @@ async function pressRepeatedly(name, pressCount) {
 
 test('check 9: budget +20% and CTR +10% project 66 conversions, revenue 6,600 and ROAS 5.50', async () => {
   await renderApp(repository);
-  await openTab('Plan');
-  await selectRadio('Scenarios');
+  await openScenarioList();
   await pressButton('New scenario');
 
   await pressRepeatedly('Increase Budget change', 4);
@@ -46,19 +52,14 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
   });
 
   async function openDraft() {
-    await renderApp(repository, { today: TODAY });
+    await renderApp(repository, { today: APPLICATION_DATE });
     await openPlan();
-  }
-
-  async function applyDraft() {
-    await pressButton('Apply plan');
-    await pressButton('Apply');
   }
 
   test('check 12: applying sets the budget for the plan period and the status to applied', async () => {
     await openDraft();
 
-    await applyDraft();
+    await applyOpenPlan();
 
     expect(await listChannelBudgets()).toMatchObject([{ amountCents: 500_00, ...APRIL }]);
     expect(await repository.getBudgetPlan(planId)).toMatchObject({ status: 'applied' });
@@ -67,11 +68,11 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
 
   test('the channel shows the applied budget as Not started', async () => {
     await openDraft();
-    await applyDraft();
+    await applyOpenPlan();
 
     await fireAndFlush(screen.getByTestId('plan-row'), 'press');
 
-    const card = within(screen.getByTestId('pacing-card'));
+    const card = getPacingCard();
     expect(card.getByText('Not started')).toBeOnTheScreen();
     expect(card.getByText('$0 of $500')).toBeOnTheScreen();
   });
@@ -81,7 +82,7 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
     const [marchBudget] = await listChannelBudgets();
     await openDraft();
 
-    await applyDraft();
+    await applyOpenPlan();
 
     expect(await listChannelBudgets()).toEqual([marchBudget, expect.objectContaining(APRIL)]);
   });
@@ -94,7 +95,7 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
     await typeText('Amount for Meta', '750');
     repository.failNextWrite();
 
-    await applyDraft();
+    await applyOpenPlan();
 
     expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
     expect(await readRecords()).toEqual(recordsBefore);

@@ -1,9 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addCampaign, addSpendEntry, getDateDaysAgo, TODAY } from '@/test/builders';
-import { openAddMenuOption, openStoredEntry } from '@/test/entryInteractions';
-import { pickDate, fireAndFlush, pressButton, selectRadio, typeText } from '@/test/interactions';
-import { createOnboardedRepository, flushUpdates, renderApp } from '@/test/renderApp';
+import {
+  fireAndFlush,
+  openAddMenuOption,
+  openStoredEntry,
+  pickDate,
+  pressButton,
+  pressButtonTwice,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 const SAVE_ERROR_MESSAGE = 'Could not save — try again';
 
@@ -98,9 +106,7 @@ describe('adding', () => {
     await openForm('Add spend');
     await typeText('Amount', '10');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await flushUpdates();
+    await pressButtonTwice('Save');
 
     expect(await listEntries()).toHaveLength(1);
   });

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { addCampaign, addChannel } from '@/test/builders';
-import { openAddMenuOption } from '@/test/entryInteractions';
 import { createInMemoryRepository } from '@/test/fakes/createInMemoryRepository';
-import { pressButton, typeText } from '@/test/interactions';
+import { openAddMenuOption, pressButton, typeText } from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 async function submitNameForm(name) {

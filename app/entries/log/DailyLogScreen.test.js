@@ -1,10 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { addCampaign, addResultEntry, addSpendEntry, getDateDaysAgo, TODAY } from '@/test/builders';
-import { openAddMenuOption } from '@/test/entryInteractions';
-import { fireAndFlush, pickDate, pressButton, selectRadio, typeText } from '@/test/interactions';
-import { createOnboardedRepository, flushUpdates, renderApp } from '@/test/renderApp';
+import {
+  fireAndFlush,
+  openAddMenuOption,
+  pickDate,
+  pressButton,
+  pressButtonTwice,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
+import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 const SPEND_LABEL = 'Media spend, Spring sale';
 const OTHER_SPEND_LABEL = 'Media spend, Winter sale';
@@ -54,9 +61,7 @@ describe('saving', () => {
     await openDailyLog();
     await typeText(SPEND_LABEL, '240');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save day' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Save day' }));
-    await flushUpdates();
+    await pressButtonTwice('Save day');
 
     expect(await listEntries()).toHaveLength(1);
   });

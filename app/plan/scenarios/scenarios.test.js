@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addBaseline,
   addCampaign,
   addChannel,
   addResultEntry,
+  addScenario,
   addSpendEntry,
   getDateDaysAgo,
 } from '@/test/builders';
-import { fireAndFlush, openTab, pressButton, selectRadio, typeText } from '@/test/interactions';
-import { addBaseline } from '@/test/planFixtures';
+import {
+  fireAndFlush,
+  openScenarioList,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
 
 let repository;
@@ -20,27 +27,15 @@ beforeEach(async () => {
   ({ channelId, campaignId } = await addBaseline(repository));
 });
 
-async function openScenarioList() {
-  await renderApp(repository);
-  await openTab('Plan');
-  await selectRadio('Scenarios');
-}
-
 async function openNewScenario() {
+  await renderApp(repository);
   await openScenarioList();
   await pressButton('New scenario');
 }
 
 async function openSavedScenario(overrides) {
-  await repository.saveScenario({
-    name: 'More budget',
-    targetType: 'channel',
-    targetId: channelId,
-    baselineDays: 30,
-    budgetChangePct: 20,
-    ctrChangePct: 10,
-    ...overrides,
-  });
+  await addScenario(repository, { targetId: channelId, ...overrides });
+  await renderApp(repository);
   await openScenarioList();
   await fireAndFlush(screen.getByTestId('scenario-card'), 'press');
 }

@@ -1,33 +1,32 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { addBudget, addCampaign, addChannel, addSpendEntry, TODAY } from '@/test/builders';
-import { openTab, pickDate, pressButton, selectRadio, typeText } from '@/test/interactions';
 import {
   addBaseline,
+  addBudget,
+  addCampaign,
+  addChannel,
   addPlan,
   allocateToCampaign,
   allocateToChannel,
-  APRIL,
+  TODAY,
+} from '@/test/builders';
+import {
+  openNewPlan,
   openPlan,
-} from '@/test/planFixtures';
+  openTab,
+  pressButton,
+  selectRadio,
+  typeText,
+} from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
-
-const MARCH = { periodStart: '2027-03-01', periodEnd: '2027-03-31' };
 
 let repository;
 let channelId;
-let campaignId;
 
 beforeEach(async () => {
   repository = await createOnboardedRepository();
-  ({ channelId, campaignId } = await addBaseline(repository));
+  ({ channelId } = await addBaseline(repository));
 });
-
-async function openNewPlan() {
-  await renderApp(repository);
-  await openTab('Plan');
-  await pressButton('New plan');
-}
 
 async function openStoredPlan(overrides) {
   const allocations = [allocateToChannel(channelId, 500_00)];
@@ -49,6 +48,7 @@ describe('list', () => {
   });
 
   test('shows a draft after it is saved', async () => {
+    await renderApp(repository);
     await openNewPlan();
     await typeText('Amount for Meta', '1,200');
 
@@ -73,12 +73,14 @@ describe('list', () => {
 
 describe('editor', () => {
   test('warns about an empty row', async () => {
+    await renderApp(repository);
     await openNewPlan();
 
     expect(screen.getByText('1 empty row will not be applied')).toBeOnTheScreen();
   });
 
   test('refuses to apply a plan without an amount', async () => {
+    await renderApp(repository);
     await openNewPlan();
 
     await pressButton('Apply plan');
@@ -87,6 +89,7 @@ describe('editor', () => {
   });
 
   test('shows an amount error and saves nothing', async () => {
+    await renderApp(repository);
     await openNewPlan();
     await typeText('Amount for Meta', '0');
 
@@ -117,6 +120,7 @@ describe('editor', () => {
 
   test('scales the current budgets to the chosen period', async () => {
     await addBudget(repository, allocateToChannel(channelId, 3000_00));
+    await renderApp(repository);
     await openNewPlan();
     await selectRadio('Next quarter');
 
@@ -157,6 +161,7 @@ describe('editor', () => {
   });
 
   test('keeps the form open when saving a draft fails', async () => {
+    await renderApp(repository);
     await openNewPlan();
     repository.failNextWrite();
 
@@ -185,88 +190,5 @@ describe('editor', () => {
     await openStoredPlan({ allocations });
 
     expect(screen.getAllByTestId('allocation-row').length).toBeLessThan(20);
-  });
-});
-
-describe('apply', () => {
-  test('saves and applies a new plan in one commit', async () => {
-    await openNewPlan();
-    await typeText('Amount for Meta', '500');
-    const revision = repository.getRevision();
-
-    await pressButton('Apply plan');
-    await pressButton('Apply');
-
-    expect(await repository.listBudgetPlans()).toMatchObject([{ status: 'applied' }]);
-    expect(repository.getRevision()).toBe(revision + 1);
-  });
-
-  test('sets no budget for an empty row', async () => {
-    await openStoredPlan({
-      allocations: [allocateToChannel(channelId, null), allocateToCampaign(campaignId, 200_00)],
-    });
-
-    await pressButton('Apply plan');
-    await pressButton('Apply');
-
-    expect(await repository.listTargetBudgets({ targetId: channelId, today: TODAY })).toEqual([]);
-  });
-
-  test('names a running budget that the plan would replace', async () => {
-    await addBudget(repository, allocateToChannel(channelId, 3000_00));
-    await openStoredPlan();
-    await pickDate(/^Start date/, '2027-03-25');
-
-    await pressButton('Apply plan');
-
-    expect(screen.getByText('Replaces $3,000.00 for Mar 1 – Mar 31')).toBeOnTheScreen();
-    expect(screen.getByText(/^1 running budget will be replaced in full/)).toBeOnTheScreen();
-  });
-});
-
-describe('applied plan', () => {
-  test('counts actual spend once for a channel and its campaign', async () => {
-    await openStoredPlan({
-      ...MARCH,
-      status: 'applied',
-      allocations: [allocateToChannel(channelId, 3000_00), allocateToCampaign(campaignId, 2000_00)],
-    });
-
-    const progress = within(screen.getByTestId('plan-progress'));
-    expect(progress.getByText('$1,000 of $3,000')).toBeOnTheScreen();
-  });
-
-  test('excludes spend dated after today from a row', async () => {
-    await addSpendEntry(repository, { campaignId, date: '2027-03-25' });
-
-    await openStoredPlan({ ...MARCH, status: 'applied' });
-
-    expect(screen.getByTestId('plan-row')).toHaveTextContent(/\$1,000 of \$500/);
-  });
-
-  test('duplicates into a draft for the next period', async () => {
-    await openStoredPlan({ ...MARCH, status: 'applied' });
-
-    await pressButton('Duplicate plan');
-    await pressButton('Save draft');
-
-    expect(await repository.listBudgetPlans()).toMatchObject([
-      { ...APRIL, status: 'draft', allocations: [{ amountCents: 500_00 }] },
-      { ...MARCH, status: 'applied' },
-    ]);
-  });
-
-  test('leaves its budgets when it is deleted', async () => {
-    await openStoredPlan();
-    await pressButton('Apply plan');
-    await pressButton('Apply');
-
-    await pressButton('Delete plan');
-    await pressButton('Delete');
-
-    expect(await repository.listBudgetPlans()).toEqual([]);
-    expect(await repository.listTargetBudgets({ targetId: channelId, today: TODAY })).toHaveLength(
-      1,
-    );
   });
 });
