@@ -98,7 +98,9 @@ describe('saveBudget', () => {
   test('keeps the overlapped budget when its replacement is invalid', async () => {
     const id = await addBudget(repository, { targetId: campaignId });
 
-    await expect(addBudget(repository, { targetId: campaignId, amountCents: 0 })).rejects.toThrow();
+    await expect(addBudget(repository, { targetId: campaignId, amountCents: 0 })).rejects.toThrow(
+      'CHECK',
+    );
 
     expect(await listCampaignBudgetIds()).toEqual([id]);
   });

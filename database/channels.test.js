@@ -13,7 +13,7 @@ test('refuses a name that differs from another only in case', async () => {
   await expect(addChannel(repository, { name: 'CAFÉ' })).rejects.toThrow('UNIQUE');
 });
 
-test('lets a channel change the case of its own name', async () => {
+test("accepts a case change of a channel's own name", async () => {
   await addChannel(repository, { id: channelId, name: 'CAFÉ' });
 
   expect(await repository.listChannels()).toMatchObject([{ id: channelId, name: 'CAFÉ' }]);

@@ -11,7 +11,7 @@ beforeEach(async () => {
 test('rolls back a command that fails before its commit', async () => {
   repository.failNextWrite();
 
-  await expect(addChannel(repository)).rejects.toThrow();
+  await expect(addChannel(repository)).rejects.toThrow('Injected failure');
 
   expect(await repository.listChannels()).toEqual([]);
 });

@@ -49,7 +49,9 @@ test('rolls back a deletion when another entry of the write is invalid', async (
   const deletedEntries = await repository.listEntries({});
   const savedEntries = [{ entryType: 'result', campaignId, quantity: 0 }];
 
-  await expect(repository.writeEntries({ savedEntries, deletedEntries })).rejects.toThrow();
+  await expect(repository.writeEntries({ savedEntries, deletedEntries })).rejects.toThrow(
+    'constraint failed',
+  );
 
   expect(await repository.listEntries({})).toEqual(deletedEntries);
 });

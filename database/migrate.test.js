@@ -18,9 +18,11 @@ test('keeps the records of a database that is reopened', async () => {
   const repository = await createInMemoryRepository();
   const id = await addChannel(repository);
 
-  const reopened = await createInMemoryRepository({ bytes: repository.database.exportBytes() });
+  const reopenedRepository = await createInMemoryRepository({
+    bytes: repository.database.exportBytes(),
+  });
 
-  expect(await reopened.listChannels()).toMatchObject([{ id }]);
+  expect(await reopenedRepository.listChannels()).toMatchObject([{ id }]);
 });
 
 test('enables foreign keys on a database with no pending migration', async () => {
@@ -35,7 +37,7 @@ test('enables foreign keys on a database with no pending migration', async () =>
 test('rolls back the schema and its version when a migration fails', async () => {
   database.failNextCommit();
 
-  await expect(migrateDatabase(connection)).rejects.toThrow();
+  await expect(migrateDatabase(connection)).rejects.toThrow('Injected failure');
 
   expect(await database.getAllAsync('SELECT name FROM sqlite_schema')).toEqual([]);
   expect(await database.getAllAsync('PRAGMA user_version')).toEqual([{ user_version: 0 }]);

@@ -19,10 +19,10 @@ beforeAll(async () => {
 
 /** Runs a repository query and returns the steps of its plans that read an entry table. */
 async function listEntryTableSteps(queryName, options) {
-  const spy = jest.spyOn(repository.database, 'getAllAsync');
+  const selectSpy = jest.spyOn(repository.database, 'getAllAsync');
   await repository[queryName](options);
-  const statements = [...spy.mock.calls];
-  spy.mockRestore();
+  const statements = [...selectSpy.mock.calls];
+  selectSpy.mockRestore();
 
   const plans = await Promise.all(
     statements.map(([sql, parameters]) =>

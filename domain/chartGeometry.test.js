@@ -4,11 +4,11 @@ import { createTrendGeometry, getAxisTicks, getLabelIndexes, getTrendTicks } fro
 
 const PLOT = { left: 40, right: 340, top: 10, bottom: 160 };
 
-function buildBucket(overrides) {
+function createBucket(overrides) {
   return { spendCents: 10000, revenueCents: 30000, isPartial: false, ...overrides };
 }
 
-function listPathYs(path) {
+function listYCoordinates(path) {
   return [...path.matchAll(/,(-?[\d.]+)(?:,-?[\d.]+,(-?[\d.]+),-?[\d.]+,(-?[\d.]+))?/g)]
     .flatMap((match) => match.slice(1))
     .filter(Boolean)
@@ -29,13 +29,13 @@ test('ends ticks at or above any maximum', () => {
 });
 
 test('copies the spend axis when revenue is all zero', () => {
-  const { spendTicks, revenueTicks } = getTrendTicks([buildBucket({ revenueCents: 0 })]);
+  const { spendTicks, revenueTicks } = getTrendTicks([createBucket({ revenueCents: 0 })]);
 
   expect(revenueTicks).toEqual(spendTicks);
 });
 
 test('draws all-zero revenue on the baseline', () => {
-  const buckets = [buildBucket({ revenueCents: 0 }), buildBucket({ revenueCents: 0 })];
+  const buckets = [createBucket({ revenueCents: 0 }), createBucket({ revenueCents: 0 })];
 
   expect(createTrendGeometry(buckets, PLOT).revenue.points).toEqual([
     [PLOT.left, PLOT.bottom],
@@ -44,30 +44,35 @@ test('draws all-zero revenue on the baseline', () => {
 });
 
 test('centres a single bucket', () => {
-  const [[x]] = createTrendGeometry([buildBucket()], PLOT).spend.points;
+  const [[x]] = createTrendGeometry([createBucket()], PLOT).spend.points;
 
   expect(x).toBe(190);
 });
 
 test('maps any x to a single bucket', () => {
-  expect(createTrendGeometry([buildBucket()], PLOT).findBucketIndex(333)).toBe(0);
+  expect(createTrendGeometry([createBucket()], PLOT).findBucketIndex(333)).toBe(0);
 });
 
 test('maps the x of each of 1,096 buckets back to its index', () => {
-  const buckets = Array.from({ length: 1096 }, () => buildBucket());
+  const buckets = Array.from({ length: 1096 }, () => createBucket());
   const { spend, findBucketIndex } = createTrendGeometry(buckets, PLOT);
 
   expect(spend.points.map(([x]) => findBucketIndex(x))).toEqual([...buckets.keys()]);
 });
 
 test('clamps an x outside the plot to the nearest bucket', () => {
-  const { findBucketIndex } = createTrendGeometry([buildBucket(), buildBucket()], PLOT);
+  const { findBucketIndex } = createTrendGeometry([createBucket(), createBucket()], PLOT);
 
   expect([findBucketIndex(-500), findBucketIndex(900)]).toEqual([0, 1]);
 });
 
 test('dashes only the segment that touches a partial bucket', () => {
-  const buckets = [buildBucket(), buildBucket(), buildBucket(), buildBucket({ isPartial: true })];
+  const buckets = [
+    createBucket(),
+    createBucket(),
+    createBucket(),
+    createBucket({ isPartial: true }),
+  ];
   const { solidPath, dashedPath } = createTrendGeometry(buckets, PLOT).revenue;
 
   expect({ solidPath, dashedPath }).toEqual({
@@ -77,10 +82,10 @@ test('dashes only the segment that touches a partial bucket', () => {
 });
 
 test('keeps the curve between its highest and lowest points', () => {
-  const buckets = [0, 0, 30000, 30000, 0].map((revenueCents) => buildBucket({ revenueCents }));
-  const pathYs = listPathYs(createTrendGeometry(buckets, PLOT).revenue.solidPath);
+  const buckets = [0, 0, 30000, 30000, 0].map((revenueCents) => createBucket({ revenueCents }));
+  const yCoordinates = listYCoordinates(createTrendGeometry(buckets, PLOT).revenue.solidPath);
 
-  expect([Math.min(...pathYs), Math.max(...pathYs)]).toEqual([PLOT.top, PLOT.bottom]);
+  expect([Math.min(...yCoordinates), Math.max(...yCoordinates)]).toEqual([PLOT.top, PLOT.bottom]);
 });
 
 test('spaces at most maxCount labels evenly', () => {

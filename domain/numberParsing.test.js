@@ -82,13 +82,13 @@ describe.each([
   ['ar-EG', '٫', 'USD'],
 ])('round trip in %s with "%s" and %s', (languageTag, decimalSeparator, currency) => {
   const formatter = createNumberFormatter({ languageTag, decimalSeparator, currency });
-  const anyCents = fc.oneof(
+  const centsArbitrary = fc.oneof(
     fc.bigInt({ min: 1n, max: BigInt(MAX_AMOUNT_CENTS) }).map(Number),
     fc.integer({ min: 1, max: 999_999 }).map((units) => units * 100),
   );
 
   test.each(['formatAmountInput', 'formatMoney'])('parseAmount inverts %s', (formatName) => {
-    const property = fc.property(anyCents, (cents) => {
+    const property = fc.property(centsArbitrary, (cents) => {
       expect(parseAmount(formatter[formatName](cents), decimalSeparator)).toEqual({ cents });
     });
 

@@ -13,7 +13,7 @@ describe.each([
     expect(schema.safeParse('🎯'.repeat(maxLength)).success).toBe(true);
   });
 
-  test('refuses one more', () => {
+  test(`refuses ${maxLength + 1} code points`, () => {
     expect(schema.safeParse('a'.repeat(maxLength + 1)).success).toBe(false);
   });
 });

@@ -18,16 +18,18 @@ const createPercent = ({ min, max }) =>
   fc.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
 const createRows = (row) => fc.uniqueArray(row, { selector: ({ id }) => id, maxLength: 6 });
 
-const id = fc.uuid();
-const date = fc.integer({ min: 0, max: 20_000 }).map((offset) => addDays('2000-01-01', offset));
-const period = fc.tuple(date, date).map((dates) => dates.sort());
-const timestamp = fc
+const idArbitrary = fc.uuid();
+const dateArbitrary = fc
+  .integer({ min: 0, max: 20_000 })
+  .map((offset) => addDays('2000-01-01', offset));
+const periodArbitrary = fc.tuple(dateArbitrary, dateArbitrary).map((dates) => dates.sort());
+const timestampArbitrary = fc
   .date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
   .map((instant) => instant.toISOString());
-const amountCents = fc.integer({ min: 1, max: limits.MAX_AMOUNT_CENTS });
-const name = createName(limits.MAX_NAME_LENGTH);
+const amountCentsArbitrary = fc.integer({ min: 1, max: limits.MAX_AMOUNT_CENTS });
+const nameArbitrary = createName(limits.MAX_NAME_LENGTH);
 
-const settings = createRecord({
+const settingsArbitrary = createRecord({
   currency: createKey(CURRENCY_NAMES),
   conversionEvent: createKey(options.CONVERSION_EVENTS),
   weekStart: fc.integer({ min: 0, max: 6 }),
@@ -44,16 +46,16 @@ function createRow(shape) {
 }
 
 function createChannels(ids) {
-  const channel = createRecord({
+  const channelArbitrary = createRecord({
     name: createName(limits.MAX_CHANNEL_NAME_LENGTH),
     kind: createKey(options.CHANNEL_KINDS),
     color: fc.stringMatching(/^#[0-9a-fA-F]{6}$/),
-    createdAt: timestamp,
-    updatedAt: timestamp,
+    createdAt: timestampArbitrary,
+    updatedAt: timestampArbitrary,
   });
   const selector = (record) => getNameKey(record.name);
   return fc
-    .uniqueArray(channel, { selector, minLength: ids.length, maxLength: ids.length })
+    .uniqueArray(channelArbitrary, { selector, minLength: ids.length, maxLength: ids.length })
     .map((channels) => channels.map((record, index) => ({ ...record, id: ids[index] })));
 }
 
@@ -61,12 +63,12 @@ function createCampaign(campaignId, channelIds) {
   return createRecord({
     id: fc.constant(campaignId),
     channelId: fc.constantFrom(...channelIds),
-    name,
-    dates: period,
+    name: nameArbitrary,
+    dates: periodArbitrary,
     hasEnd: fc.boolean(),
     notes: createText(limits.MAX_CAMPAIGN_NOTES_LENGTH),
-    createdAt: timestamp,
-    updatedAt: timestamp,
+    createdAt: timestampArbitrary,
+    updatedAt: timestampArbitrary,
   }).map(({ dates, hasEnd, ...fields }) => ({
     ...fields,
     startDate: dates[0],
@@ -75,33 +77,42 @@ function createCampaign(campaignId, channelIds) {
 }
 
 function createRecords(channelIds, campaignIds) {
-  const target = fc.constantFrom(
+  const targetArbitrary = fc.constantFrom(
     ...channelIds.map((targetId) => ({ targetType: 'channel', targetId })),
     ...campaignIds.map((targetId) => ({ targetType: 'campaign', targetId })),
   );
   const createRowsByTarget = (shape) =>
-    fc.uniqueArray(createRow({ ...shape, target }), {
+    fc.uniqueArray(createRow({ ...shape, target: targetArbitrary }), {
       selector: (row) => row.targetId,
       maxLength: 4,
     });
-  const entry = { id, campaignId: fc.constantFrom(...campaignIds), date, batchId: fc.option(id) };
+  const entryShape = {
+    id: idArbitrary,
+    campaignId: fc.constantFrom(...campaignIds),
+    date: dateArbitrary,
+    batchId: fc.option(idArbitrary),
+  };
 
   return createRecord({
-    settings,
+    settings: settingsArbitrary,
     channels: createChannels(channelIds),
     campaigns: fc.tuple(...campaignIds.map((campaignId) => createCampaign(campaignId, channelIds))),
-    budgets: createRowsByTarget({ id: fc.noBias(id), amountCents, period }),
+    budgets: createRowsByTarget({
+      id: fc.noBias(idArbitrary),
+      amountCents: amountCentsArbitrary,
+      period: periodArbitrary,
+    }),
     spendEntries: createRows(
       createRow({
-        ...entry,
+        ...entryShape,
         category: createKey(options.SPEND_CATEGORIES),
-        amountCents,
+        amountCents: amountCentsArbitrary,
         note: createText(limits.MAX_ENTRY_NOTE_LENGTH),
       }),
     ),
     resultEntries: createRows(
       createRow({
-        ...entry,
+        ...entryShape,
         type: createKey(options.RESULT_TYPES),
         quantity: fc.integer({ min: 1, max: limits.MAX_QUANTITY }),
         revenueCents: fc.option(fc.integer({ min: 0, max: limits.MAX_AMOUNT_CENTS })),
@@ -109,35 +120,35 @@ function createRecords(channelIds, campaignIds) {
     ),
     budgetPlans: createRows(
       createRow({
-        id,
-        name,
-        period,
+        id: idArbitrary,
+        name: nameArbitrary,
+        period: periodArbitrary,
         status: fc.constantFrom('draft', 'applied'),
-        allocations: createRowsByTarget({ amountCents: fc.option(amountCents) }),
+        allocations: createRowsByTarget({ amountCents: fc.option(amountCentsArbitrary) }),
       }),
     ),
     scenarios: createRows(
       createRow({
-        id,
-        name,
-        target,
+        id: idArbitrary,
+        name: nameArbitrary,
+        target: targetArbitrary,
         baselineDays: fc.integer({ min: 1, max: 366 }),
         budgetChangePct: createPercent(limits.BUDGET_CHANGE_PCT_LIMITS),
         ctrChangePct: createPercent(limits.CTR_CHANGE_PCT_LIMITS),
-        createdAt: timestamp,
+        createdAt: timestampArbitrary,
       }),
     ),
     signalDismissals: createRows(
       createRow({
-        id,
+        id: idArbitrary,
         ruleId: fc.constantFrom(...options.SIGNAL_RULE_IDS),
-        target,
-        dismissedUntil: date,
+        target: targetArbitrary,
+        dismissedUntil: dateArbitrary,
       }),
     ),
   });
 }
 
 export const recordsArbitrary = fc
-  .uniqueArray(id, { minLength: 3, maxLength: 6 })
+  .uniqueArray(idArbitrary, { minLength: 3, maxLength: 6 })
   .chain((ids) => createRecords(ids.slice(0, 2), ids.slice(2)));

@@ -73,7 +73,7 @@ describe('list', () => {
     expect(screen.getByText('Spring sale')).toBeOnTheScreen();
   });
 
-  test('reaches a search match that the filter excludes', async () => {
+  test('"Show all campaigns" lists a search match that the filter excludes', async () => {
     await addCampaign(repository, { name: 'Winter sale', endDate: getDateDaysAgo(1) });
     await renderList();
     await typeText('Search campaigns', 'winter');
@@ -156,7 +156,7 @@ describe('detail', () => {
     expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
   });
 
-  test('shows an entry saved for tomorrow without expanding anything', async () => {
+  test('does not collapse a single future entry', async () => {
     await addSpendEntry(repository, { campaignId, date: getDateDaysAgo(-1) });
 
     await renderDetail();
@@ -193,7 +193,7 @@ describe('detail', () => {
     expect(screen.getByTestId('campaign-spend')).toHaveTextContent('$25');
   });
 
-  test('reaches an ended budget when there is no current one', async () => {
+  test('opens an ended budget when there is no current one', async () => {
     await addBudget(repository, { targetId: campaignId, ...FEBRUARY });
     await renderDetail();
 

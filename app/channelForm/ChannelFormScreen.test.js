@@ -115,6 +115,7 @@ describe('existing channel', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Edit channel' })).toBeOnTheScreen();
   });
 
   describe('with a campaign', () => {

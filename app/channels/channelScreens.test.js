@@ -158,7 +158,7 @@ describe('Compare', () => {
     expect(screen.getByText('Comparing takes two channels')).toBeOnTheScreen();
   });
 
-  test('starts with the four highest spenders', async () => {
+  test('starts with the four channels with the highest spend', async () => {
     await addChannels(['A', 'B', 'C', 'D', 'E']);
 
     await openCompare();

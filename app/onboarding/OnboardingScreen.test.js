@@ -46,4 +46,5 @@ test('stays open with an error when the write fails', async () => {
   await pressButton('Skip for now');
 
   expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Skip for now' })).toBeOnTheScreen();
 });

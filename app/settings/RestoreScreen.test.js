@@ -81,16 +81,16 @@ describe('a valid file', () => {
 });
 
 describe('a pending write', () => {
-  let addBackListener;
+  let addListenerSpy;
 
   beforeEach(async () => {
     await chooseFile(createPickedFile(BACKUP_TEXT));
-    addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     repository.replaceAllRecords = (records, { onProgress }) => new Promise(() => onProgress(0.4));
     await pressButton('Import');
   });
 
-  afterEach(() => addBackListener.mockRestore());
+  afterEach(() => addListenerSpy.mockRestore());
 
   test('shows its progress', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
@@ -102,7 +102,7 @@ describe('a pending write', () => {
 
   if (Platform.OS === 'android') {
     test('consumes the hardware back event', () => {
-      const [, handleBackPress] = addBackListener.mock.lastCall;
+      const [, handleBackPress] = addListenerSpy.mock.lastCall;
 
       expect(handleBackPress()).toBe(true);
     });

@@ -25,12 +25,12 @@ async function openSignals() {
 }
 
 describe('with a Waste signal and a Scale signal', () => {
-  let display;
+  let displayIds;
 
   beforeEach(async () => {
     repository = await createOnboardedRepository();
     await addChannelWithTotals(repository, 'Email', { spendCents: 100_00, revenueCents: 800_00 });
-    display = await addChannelWithTotals(repository, 'Display', {
+    displayIds = await addChannelWithTotals(repository, 'Display', {
       spendCents: 900_00,
       revenueCents: 450_00,
     });
@@ -114,7 +114,7 @@ describe('with a Waste signal and a Scale signal', () => {
   });
 
   test("keeps the target's other signals after a dismissal", async () => {
-    const target = { targetType: 'channel', targetId: display.channelId };
+    const target = { targetType: 'channel', targetId: displayIds.channelId };
     await addBudget(repository, { ...target, amountCents: 1000_00 });
     await openSignals();
 
@@ -133,7 +133,7 @@ describe('with a Waste signal and a Scale signal', () => {
     expect(screen.getByText(WASTE_TITLE)).toBeOnTheScreen();
   });
 
-  test('does not claim that all is well when every signal is dismissed', async () => {
+  test('shows "Nothing new" when every signal is dismissed', async () => {
     await openSignals();
 
     await pressButton(`Dismiss: ${WASTE_TITLE}`);
@@ -143,7 +143,7 @@ describe('with a Waste signal and a Scale signal', () => {
   });
 });
 
-test('says that all is well when the rules find nothing', async () => {
+test('shows "All is well" when no rule is met', async () => {
   repository = await createOnboardedRepository();
   await addChannelWithTotals(repository, 'Meta', { spendCents: 100_00, revenueCents: 300_00 });
 
@@ -152,7 +152,7 @@ test('says that all is well when the rules find nothing', async () => {
   expect(screen.getByRole('heading', { name: 'All is well' })).toBeOnTheScreen();
 });
 
-test('says that there is not enough data when no rule can be evaluated', async () => {
+test('shows "Not enough data yet" when no rule can be evaluated', async () => {
   repository = await createOnboardedRepository({ conversionEvent: 'leads' });
   await addSpendEntry(repository, { campaignId: await addCampaign(repository) });
 

@@ -27,33 +27,38 @@ test('getMonthPeriod returns February for the month after 31 January', () => {
 describe('resolveBudgetChange', () => {
   const shownBudget = { id: 'march', amountCents: 100, ...MARCH };
   const aprilBudget = { id: 'april', amountCents: 200, ...APRIL };
-  const resolve = (draft) =>
+  const resolveDraftChange = (draft) =>
     resolveBudgetChange(
       { amountCents: 300, ...draft },
       { budgets: [shownBudget, aprilBudget], shownBudget },
     );
 
   test('edits the shown budget while the dates overlap it', () => {
-    expect(resolve({ ...MARCH, periodStart: '2027-03-31' })).toMatchObject({
+    expect(resolveDraftChange({ ...MARCH, periodStart: '2027-03-31' })).toMatchObject({
       budget: { id: 'march' },
       replacedBudgets: [],
     });
   });
 
   test('adds a budget for dates that do not overlap the shown one', () => {
-    expect(resolve(MAY)).toMatchObject({ budget: { id: undefined }, keepsShownBudget: true });
+    expect(resolveDraftChange(MAY)).toMatchObject({
+      budget: { id: undefined },
+      keepsShownBudget: true,
+    });
   });
 
   test('reports another budget that overlaps by one day as replaced', () => {
-    expect(resolve({ ...MARCH, periodEnd: '2027-04-01' }).replacedBudgets).toEqual([aprilBudget]);
+    expect(resolveDraftChange({ ...MARCH, periodEnd: '2027-04-01' }).replacedBudgets).toEqual([
+      aprilBudget,
+    ]);
   });
 
   test('deletes the shown budget when the amount is empty', () => {
-    expect(resolve({ ...MARCH, amountCents: null }).deletedBudgetId).toBe('march');
+    expect(resolveDraftChange({ ...MARCH, amountCents: null }).deletedBudgetId).toBe('march');
   });
 
   test('changes nothing when the amount is empty for other dates', () => {
-    expect(resolve({ ...APRIL, amountCents: null })).toEqual({
+    expect(resolveDraftChange({ ...APRIL, amountCents: null })).toEqual({
       replacedBudgets: [],
       keepsShownBudget: false,
     });

@@ -27,8 +27,8 @@ const quantityInputArbitrary = fc.record({
 
 const listValues = (days, key) => days.map((day) => day[key]);
 const sumValues = (days, key) => sumBy(days, (day) => day[key]);
-const assertProperty = (arbitrary, check) =>
-  fc.assert(fc.property(arbitrary, check), PROPERTY_OPTIONS);
+const assertProperty = (arbitrary, assertInput) =>
+  fc.assert(fc.property(arbitrary, assertInput), PROPERTY_OPTIONS);
 
 describe('distributeAmount', () => {
   test('gives the remainder of 100.00 over three days to the first day', () => {
@@ -39,7 +39,7 @@ describe('distributeAmount', () => {
     ]);
   });
 
-  test('omits the dates that an amount below the day count cannot reach', () => {
+  test('omits the dates with an amount of 0', () => {
     const days = distributeAmount({ amountCents: 2, range: THREE_DAYS });
 
     expect(listValues(days, 'amountCents')).toEqual([1, 1]);

@@ -49,21 +49,31 @@ test('accepts a range of 366 days', () => {
 });
 
 test.each([
-  [{ campaignId: null }, { campaignId: 'Choose a campaign' }],
-  [{ campaignId: 'deleted' }, { campaignId: 'Choose a campaign' }],
-  [{ amount: '0' }, { amount: 'Enter an amount above 0' }],
-  [{ note: 'x'.repeat(201) }, { note: 'Use at most 200 characters' }],
-  [{ date: '2028-03-19' }, { date: 'Choose a date at most 1 year ahead' }],
-  [{ range: getTrailingRange(TODAY, 367) }, { 'range.endDate': 'Spread over at most 366 days' }],
+  ['no campaign', { campaignId: null }, { campaignId: 'Choose a campaign' }],
+  ['a deleted campaign', { campaignId: 'deleted' }, { campaignId: 'Choose a campaign' }],
+  ['an amount of 0', { amount: '0' }, { amount: 'Enter an amount above 0' }],
+  ['a 201-character note', { note: 'x'.repeat(201) }, { note: 'Use at most 200 characters' }],
   [
+    'a date over 1 year ahead',
+    { date: '2028-03-19' },
+    { date: 'Choose a date at most 1 year ahead' },
+  ],
+  [
+    'a 367-day range',
+    { range: getTrailingRange(TODAY, 367) },
+    { 'range.endDate': 'Spread over at most 366 days' },
+  ],
+  [
+    'a range that ends over 1 year ahead',
     { range: getTrailingRange('2028-03-19', 7) },
     { 'range.endDate': 'Choose a date at most 1 year ahead' },
   ],
   [
+    'a reversed range',
     { range: { startDate: TODAY, endDate: '2027-03-17' } },
     { 'range.endDate': 'The end date must be on or after the start date' },
   ],
-])('rejects spend values case %# with its field error', (changes, expectedErrors) => {
+])('rejects spend values with %s', (_, changes, expectedErrors) => {
   expect(getFieldErrors(parseValues('spend', changes).error)).toEqual(expectedErrors);
 });
 

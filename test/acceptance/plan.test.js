@@ -26,7 +26,7 @@ function listChannelBudgets() {
   return repository.listTargetBudgets({ targetId: channelId, today: APPLICATION_DATE });
 }
 
-async function pressRepeatedly(name, pressCount) {
+async function pressButtonRepeatedly(name, pressCount) {
   for (let index = 0; index < pressCount; index += 1) await pressButton(name);
 }
 
@@ -35,8 +35,8 @@ test('check 9: budget +20% and CTR +10% project 66 conversions, revenue 6,600 an
   await openScenarioList();
   await pressButton('New scenario');
 
-  await pressRepeatedly('Increase Budget change', 4);
-  await pressRepeatedly('Increase CTR change', 2);
+  await pressButtonRepeatedly('Increase Budget change', 4);
+  await pressButtonRepeatedly('Increase CTR change', 2);
 
   const getRow = (metricId) => within(screen.getByTestId(`projection-${metricId}`));
   expect(getRow('conversions').getByText('66')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
   test('a write failure during Apply changes neither the plan nor the budgets', async () => {
     await addBudget(repository, { ...allocateToChannel(channelId, 900_00), ...APRIL });
     const readRecords = () => Promise.all([repository.listBudgetPlans(), listChannelBudgets()]);
-    const recordsBefore = await readRecords();
+    const initialRecords = await readRecords();
     await openDraft();
     await typeText('Amount for Meta', '750');
     repository.failNextWrite();
@@ -98,6 +98,6 @@ describe('a draft for April that allocates 500 to a channel, on 20 March', () =>
     await applyOpenPlan();
 
     expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
-    expect(await readRecords()).toEqual(recordsBefore);
+    expect(await readRecords()).toEqual(initialRecords);
   });
 });

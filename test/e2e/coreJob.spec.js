@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openPreview, pressButton, selectRadio, test, typeText } from './preview';
 
-async function expectCheckTwoFigures(page) {
+async function expectSevenDayKpis(page) {
   await selectRadio(page, '7d');
   const expectedFigures = {
     spend: '$100',
@@ -32,11 +32,11 @@ test('check 2: figures entered from onboarding onwards survive a reload', async 
   await typeText(page, 'Quantity', '4');
   await typeText(page, 'Revenue', '300');
   await pressButton(page, 'Save');
-  await expectCheckTwoFigures(page);
+  await expectSevenDayKpis(page);
 
   await page.reload();
 
-  await expectCheckTwoFigures(page);
+  await expectSevenDayKpis(page);
 });
 
 test('loads the sample data from the dev bar', async ({ page }) => {

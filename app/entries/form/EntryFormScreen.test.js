@@ -122,7 +122,7 @@ describe('adding', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('10');
   });
 
-  test('asks before closing with a typed amount', async () => {
+  test('requests confirmation before closing with a typed amount', async () => {
     await openForm('Add spend');
     await typeText('Amount', '10');
 

@@ -196,7 +196,7 @@ describe('typing', () => {
     expect(screen.getByLabelText(OTHER_SPEND_LABEL).props).toBe(initialProps);
   });
 
-  test('asks before closing', async () => {
+  test('requests confirmation before closing', async () => {
     await typeText(SPEND_LABEL, '240');
 
     await pressButton('Close');

@@ -42,12 +42,12 @@ describe('apply', () => {
     await renderApp(repository);
     await openNewPlan();
     await typeText('Amount for Meta', '500');
-    const revision = repository.getRevision();
+    const initialRevision = repository.getRevision();
 
     await applyOpenPlan();
 
     expect(await repository.listBudgetPlans()).toMatchObject([{ status: 'applied' }]);
-    expect(repository.getRevision()).toBe(revision + 1);
+    expect(repository.getRevision()).toBe(initialRevision + 1);
   });
 
   test('sets no budget for an empty row', async () => {

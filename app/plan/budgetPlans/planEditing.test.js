@@ -168,6 +168,7 @@ describe('editor', () => {
     await pressButton('Save draft');
 
     expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
   });
 
   test('deletes a changed draft after one confirmation', async () => {

@@ -48,7 +48,7 @@ function getNativeBudgetSlider() {
   return screen.getByTestId('slider-Budget change', { includeHiddenElements: true });
 }
 
-/** fraction is the thumb's place along the track. */
+/** fraction is the thumb's position on the track, from 0 to 1. */
 function dragBudgetSlider(fraction) {
   const slider = getNativeBudgetSlider();
   return fireAndFlush(slider, 'valueChange', slider.props.minimumValue + fraction);
@@ -178,6 +178,7 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Meta scenario');
   });
 
   test.each([
@@ -212,7 +213,7 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
-  test('asks first when a saved scenario has changed', async () => {
+  test('requests confirmation when a saved scenario has changed', async () => {
     await openSavedScenario();
     await pressButton('Increase CTR change');
 
@@ -221,7 +222,7 @@ describe('leaving', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('does not ask for an unsaved scenario', async () => {
+  test('requests no confirmation for a new scenario', async () => {
     await openNewScenario();
     await pressButton('Increase CTR change');
 
