@@ -7,6 +7,7 @@ import {
   openTab,
   pickDate,
   pressButton,
+  pressButtonTwice,
   selectRadio,
   typeText,
 } from '@/test/interactions';
@@ -38,6 +39,15 @@ describe('new campaign', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Launch' })).toBeOnTheScreen();
+  });
+
+  test('writes one campaign for two taps on Save', async () => {
+    await addChannel(repository);
+    await renderNewForm();
+
+    await pressButtonTwice('Save');
+
+    expect(await repository.listCampaigns()).toHaveLength(1);
   });
 
   test('requires a channel', async () => {

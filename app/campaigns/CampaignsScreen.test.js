@@ -52,6 +52,14 @@ describe('list', () => {
     expect(getFirstCard().getByLabelText('Spend $100.00')).toBeOnTheScreen();
   });
 
+  test('marks a campaign that has not started as Scheduled under Active', async () => {
+    await addCampaign(repository, { startDate: getDateDaysAgo(-1) });
+
+    await renderList();
+
+    expect(getFirstCard().getByText('Scheduled')).toBeOnTheScreen();
+  });
+
   test('applies the chosen sort order', async () => {
     await addCampaign(repository, { name: 'Autumn' });
     await addSpendEntry(repository, { campaignId: await addCampaign(repository) });

@@ -48,3 +48,20 @@ test('stays open with an error when the write fails', async () => {
   expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Skip for now' })).toBeOnTheScreen();
 });
+
+test('plays haptic feedback after a write', async () => {
+  const { haptics } = await renderApp(repository);
+
+  await pressButton('Skip for now');
+
+  expect(haptics.playConfirmation).toHaveBeenCalledTimes(1);
+});
+
+test('plays no haptic feedback after a failed write', async () => {
+  const { haptics } = await renderApp(repository);
+  repository.failNextWrite();
+
+  await pressButton('Skip for now');
+
+  expect(haptics.playConfirmation).not.toHaveBeenCalled();
+});

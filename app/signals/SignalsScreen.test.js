@@ -7,6 +7,7 @@ import {
   addCampaign,
   addChannelWithTotals,
   addSpendEntry,
+  FEBRUARY,
   TODAY,
 } from '@/test/builders';
 import { fireAndFlush, pressButton, selectRadio } from '@/test/interactions';
@@ -159,4 +160,17 @@ test('shows "Not enough data yet" when no rule can be evaluated', async () => {
   await openSignals();
 
   expect(screen.getByRole('heading', { name: 'Not enough data yet' })).toBeOnTheScreen();
+});
+
+test('has no Pacing signal for an overspent budget that has ended', async () => {
+  repository = await createOnboardedRepository({ conversionEvent: 'leads' });
+  const campaignId = await addCampaign(repository);
+  await addBudget(repository, { targetId: campaignId, ...FEBRUARY });
+  await addSpendEntry(repository, { campaignId, date: '2027-02-28', amountCents: 9000_00 });
+
+  const lastDayResult = await loadSignals(repository, { today: '2027-02-28' });
+  const nextDayResult = await loadSignals(repository, { today: '2027-03-01' });
+
+  expect(lastDayResult.signals).toMatchObject([{ ruleId: 'pacing' }]);
+  expect(nextDayResult.signals).toEqual([]);
 });

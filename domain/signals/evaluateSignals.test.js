@@ -143,6 +143,15 @@ describe('describeSignal', () => {
     expect(describeFixture(EVERY_RULE, ruleId).evidence).toBe(expected);
   });
 
+  test.each([
+    ['pacing', 'High priority'],
+    ['waste', 'High priority'],
+    ['cpaRise', 'Medium priority'],
+    ['scale', 'Opportunity'],
+  ])('labels the severity of %s as "%s"', (ruleId, expected) => {
+    expect(describeFixture(EVERY_RULE, ruleId).severityLabel).toBe(expected);
+  });
+
   test('gives the projected overspend of a budget', () => {
     expect(describeFixture(EVERY_RULE, 'pacing').sentence).toBe(
       'At this pace it ends $1,550 over its $6,200 budget.',

@@ -17,6 +17,7 @@ import {
   openPlan,
   pickDate,
   pressButton,
+  pressButtonTwice,
   typeText,
 } from '@/test/interactions';
 import { createOnboardedRepository, renderApp } from '@/test/renderApp';
@@ -50,6 +51,17 @@ describe('apply', () => {
     expect(repository.getRevision()).toBe(initialRevision + 1);
   });
 
+  test('writes one plan for two taps on Apply', async () => {
+    await renderApp(repository);
+    await openNewPlan();
+    await typeText('Amount for Meta', '500');
+    await pressButton('Apply plan');
+
+    await pressButtonTwice('Apply');
+
+    expect(await repository.listBudgetPlans()).toHaveLength(1);
+  });
+
   test('sets no budget for an empty row', async () => {
     await openStoredPlan({
       allocations: [allocateToChannel(channelId, null), allocateToCampaign(campaignId, 200_00)],
@@ -73,6 +85,13 @@ describe('apply', () => {
 });
 
 describe('applied plan', () => {
+  test('shows its amounts without an input', async () => {
+    await openStoredPlan({ status: 'applied' });
+
+    expect(screen.getByTestId('plan-row')).toHaveTextContent(/\$500\.00/);
+    expect(screen.queryByLabelText('Amount for Meta')).toBeNull();
+  });
+
   test('counts actual spend once for a channel and its campaign', async () => {
     await openStoredPlan({
       ...MARCH,

@@ -15,6 +15,7 @@ import {
   openPlan,
   openTab,
   pressButton,
+  pressButtonTwice,
   selectRadio,
   typeText,
 } from '@/test/interactions';
@@ -108,6 +109,34 @@ describe('editor', () => {
 
     expect(screen.getByTestId('plan-total')).toHaveTextContent('$500.00');
     expect(screen.getByText('$300 unassigned to campaigns')).toBeOnTheScreen();
+  });
+
+  test('offers no second row for a target', async () => {
+    await openStoredPlan();
+
+    await pressButton('Add row');
+
+    expect(screen.getByRole('button', { name: 'Spring sale' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Meta' })).toBeNull();
+  });
+
+  test('warns when campaigns exceed their channel', async () => {
+    await openStoredPlan();
+    await pressButton('Add row');
+    await pressButton('Spring sale');
+
+    await typeText('Amount for Spring sale in Meta', '600');
+
+    expect(screen.getByText(/^Campaigns exceed their channel in Meta/)).toBeOnTheScreen();
+  });
+
+  test('writes one plan for two taps on "Save draft"', async () => {
+    await renderApp(repository);
+    await openNewPlan();
+
+    await pressButtonTwice('Save draft');
+
+    expect(await repository.listBudgetPlans()).toHaveLength(1);
   });
 
   test('removes a row from the total', async () => {

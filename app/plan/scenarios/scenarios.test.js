@@ -124,6 +124,15 @@ describe('baseline', () => {
     expect(screen.getByTestId('projection-spend')).toHaveTextContent(/^Spend\$1,000/);
   });
 
+  test('of a saved scenario ends on the current date', async () => {
+    await addScenario(repository, { targetId: channelId, baselineDays: 30 });
+    await renderApp(repository, { today: getDateDaysAgo(-30) });
+
+    await openScenarioList();
+
+    expect(screen.getByTestId('scenario-card')).toHaveTextContent(/Not enough data/);
+  });
+
   test('shows Not enough data for a target without conversions', async () => {
     await addCampaign(repository, { name: 'Launch' });
     await openNewScenario();
