@@ -21,7 +21,6 @@ test.each([
   ['formatMoneyTick', 125000, '$1.25K'],
   ['formatCount', 25881, '25,881'],
   ['formatCount', 66.00000000000001, '66'],
-  ['formatCountShort', 1_500_000, '1.5M'],
   ['formatRatio', 3, '3.00'],
   ['formatRatio', 1.005, '1.01'],
   ['formatRatio', null, '—'],
@@ -31,6 +30,10 @@ test.each([
   ['formatAmountInput', null, ''],
 ])('%s formats %p as "%s"', (formatName, value, expected) => {
   expect(formatter[formatName](value)).toBe(expected);
+});
+
+test('formatValueShort abbreviates a count from 1,000,000', () => {
+  expect(formatter.formatValueShort(1_500_000, 'count')).toBe('1.5M');
 });
 
 test('omits the decimals of a whole JPY amount', () => {
