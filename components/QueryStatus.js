@@ -44,7 +44,14 @@ function DelayedSpinner() {
   }, []);
 
   if (!isVisible) return null;
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Loading"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** options is [{ value, label }], and label is the group's accessibility label. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * options is [{ value, label }], and label is the group's accessibility label. fitsContent keeps
+ * the segments from growing, which in Yoga would stretch the control across a whole Row.
+ */
+export function SegmentedControl({ label, options, value, onChange, fitsContent = false, style }) {
   const { colors, isDark } = useTheme();
   const selectedStyle = {
     backgroundColor: isDark ? colors.background : colors.surface,
@@ -28,7 +31,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              !fitsContent && styles.growingSegment,
+              isSelected && selectedStyle,
+            ]}
           >
             <AppText variant="labelStrong" color={isSelected ? 'textPrimary' : 'textSecondary'}>
               {option.label}
@@ -44,10 +51,10 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.icon },
   segment: {
     minHeight: 38,
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.icon - 3,
   },
+  growingSegment: { flexGrow: 1 },
 });

@@ -11,6 +11,8 @@ export const printer = {
       height,
       // Only iOS reads margins. Android reads the document's @page rule.
       margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Without it, Android scales the report's text by the phone's font size.
+      textZoom: 100,
       // expo-print gives its own file a random name, so the content is written again as fileName.
       base64: true,
     });

@@ -69,7 +69,7 @@ export function CampaignsScreen({ navigation }) {
       }}
     >
       {query.data?.length > 0 && (
-        <Row wraps justify="space-between">
+        <Row wraps gap="lg" justify="space-between">
           <SegmentedControl
             label="Show campaigns"
             options={listOptions(CAMPAIGN_FILTERS)}
@@ -119,6 +119,6 @@ function SortButton({ sort }) {
 }
 
 const styles = StyleSheet.create({
-  filter: { minWidth: '66%' },
+  filter: { flexGrow: 1, flexBasis: 200 },
   card: { marginTop: SPACING.md },
 });

@@ -20,7 +20,7 @@ function addSpend(daysAgo, amountCents) {
 }
 
 function getChartValueText() {
-  return screen.getByRole('slider').props['aria-valuetext'];
+  return screen.getByRole('adjustable').props['aria-valuetext'];
 }
 
 beforeEach(async () => {
@@ -145,7 +145,7 @@ describe('chart', () => {
   test('moves the selection with a screen reader action', async () => {
     await renderApp(repository);
 
-    await fireAndFlush(screen.getByRole('slider'), 'accessibilityAction', {
+    await fireAndFlush(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 

@@ -21,6 +21,7 @@ export function GranularityControl() {
   return (
     <SegmentedControl
       label="Group by"
+      fitsContent
       options={listOptions(GRANULARITIES)}
       value={granularity}
       onChange={(value) => updateViewState({ granularity: value })}

@@ -56,7 +56,8 @@ export function TrendChart({ buckets, granularity, selectedIndex, onSelect, summ
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider", so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={buckets.length - 1}

@@ -11,10 +11,17 @@ import { Touchable } from '../Touchable';
 
 /**
  * Makes children, which display the value, open the platform's picker. options is
- * [{ value, label }] and must contain value. onChange is called once per completed choice.
+ * [{ value, label }] and must contain value. onChange is called once per changed choice.
  */
-export function PickerTrigger(props) {
-  return Platform.OS === 'ios' ? <WheelTrigger {...props} /> : <DialogTrigger {...props} />;
+export function PickerTrigger({ onChange, ...props }) {
+  const Trigger = Platform.OS === 'ios' ? WheelTrigger : DialogTrigger;
+
+  // Both pickers also report a choice of the current value.
+  function handleChange(nextValue) {
+    if (nextValue !== props.value) onChange(nextValue);
+  }
+
+  return <Trigger {...props} onChange={handleChange} />;
 }
 
 function OptionPicker({ options, value, onChange, ...pickerProps }) {
@@ -67,7 +74,7 @@ function WheelSheet({ label, options, value, onChange, onClose }) {
 
   function handleDone() {
     onClose();
-    if (draftValue !== value) onChange(draftValue);
+    onChange(draftValue);
   }
 
   return (

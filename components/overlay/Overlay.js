@@ -26,6 +26,8 @@ export function Overlay({ label, onClose, style, children }) {
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={label}
         onAccessibilityEscape={onClose}
         style={[styles.layer, style]}
