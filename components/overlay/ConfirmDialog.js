@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useFeedbackStore } from '@/context/feedbackStore';
@@ -13,12 +14,17 @@ import { Overlay } from './Overlay';
 /** Renders the dialog of requestChoice and requestConfirmation. */
 export function ConfirmDialog() {
   const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
   const dialog = useFeedbackStore((state) => state.dialog);
   if (!dialog) return null;
 
   const { title, message, actions, cancelLabel, close } = dialog;
   return (
-    <Overlay label={title} onClose={() => close(null)} style={styles.overlay}>
+    <Overlay
+      label={title}
+      onClose={() => close(null)}
+      style={[styles.overlay, { paddingVertical: Math.max(top, bottom, SPACING.lg) }]}
+    >
       <EntranceView distance={12} style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView contentContainerStyle={styles.text}>
           <AppText variant="figure" role="heading">
@@ -38,7 +44,7 @@ export function ConfirmDialog() {
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: 56 },
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
   dialog: { flexShrink: 1, gap: SPACING.xl, padding: SPACING.xl, borderRadius: RADII.sheet },
   text: { gap: SPACING.sm },
 });
