@@ -11,7 +11,7 @@ const AMOUNT_MESSAGES = {
   empty: 'Enter an amount',
   negative: 'An amount cannot be negative',
   precision: 'Use at most 2 decimals',
-  syntax: 'Enter a number, such as 1250 or 19.99',
+  syntax: 'Enter a number, such as 1250',
 };
 
 const QUANTITY_MESSAGES = {

@@ -26,7 +26,7 @@ describe('amount text', () => {
     ['0', 'Enter an amount above 0'],
     ['-5', 'An amount cannot be negative'],
     ['1.234', 'Use at most 2 decimals'],
-    ['12abc', 'Enter a number, such as 1250 or 19.99'],
+    ['12abc', 'Enter a number, such as 1250'],
     ['999999999.01', 'Enter at most 999,999,999'],
     ['99999999999999999999', 'Enter at most 999,999,999'],
   ])('refuses "%s" with "%s"', (text, message) => {

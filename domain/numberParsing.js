@@ -9,6 +9,8 @@ const CURRENCY_SYMBOL =
 // Codes come first, because the symbol "kr" is a prefix of the code KRW.
 const CURRENCY_AFFIX = `(?:${Object.keys(CURRENCY_NAMES).join('|')}|${CURRENCY_SYMBOL.source})`;
 const CURRENCY_PREFIX_OR_SUFFIX = new RegExp(`^${CURRENCY_AFFIX}\\s*|\\s*${CURRENCY_AFFIX}$`, 'i');
+// "1.200,-" is a common way to write a whole amount in German, Dutch and the Nordic languages.
+const WHOLE_AMOUNT_DASH = /[.,][-–]{1,2}$/;
 // Groups of three (1,234,567) or Indian groups of two (12,34,567), with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d{2},)+\d{3}$/;
 
@@ -33,13 +35,18 @@ export function parseQuantity(text, decimalSeparator) {
 }
 
 function parseDecimal(text, decimalSeparator) {
-  const numberText = normaliseCharacters(text).trim().replace(CURRENCY_PREFIX_OR_SUFFIX, '');
+  const numberText = normaliseCharacters(text)
+    .trim()
+    .replace(CURRENCY_PREFIX_OR_SUFFIX, '')
+    .replace(WHOLE_AMOUNT_DASH, (suffix) => `${suffix[0]}00`);
   if (text.trim() === '') return { errorCode: 'empty' };
   // NFKC would read the superscript of "10²" as a third digit.
   if (/\p{No}/u.test(text)) return { errorCode: 'syntax' };
   if (/^[-−–].*\d/.test(numberText)) return { errorCode: 'negative' };
 
-  const decimalIndex = findDecimalIndex(numberText, normaliseCharacters(decimalSeparator));
+  // The Arabic decimal separator never groups digits, whatever the device's own is.
+  const separator = text.includes('٫') ? '.' : normaliseCharacters(decimalSeparator);
+  const decimalIndex = findDecimalIndex(numberText, separator);
   const integerText = numberText.slice(0, decimalIndex);
   const fractionDigits = numberText.slice(decimalIndex + 1);
   const isValid =

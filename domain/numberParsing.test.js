@@ -95,3 +95,11 @@ describe.each([
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
 });
+
+test('reads a dash in place of the fraction as a whole amount', () => {
+  expect(parseAmount('1.200,- €', ',')).toEqual({ cents: 120000 });
+});
+
+test('never reads the Arabic decimal separator as a group separator', () => {
+  expect(parseAmount('١٫٢٣٤', ',')).toEqual({ errorCode: 'precision' });
+});
