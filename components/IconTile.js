@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHANNEL_KINDS } from '@/constants/options';
 import { RADII, TONES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -17,11 +16,6 @@ export function IconTile({ icon, tone = 'neutral', color, size = 40 }) {
       <Icon name={icon} size={size / 2} color={color ?? TONES[tone].color} />
     </View>
   );
-}
-
-/** source is any record with a channel's kind and color: a channel, a campaign or a budget. */
-export function ChannelIcon({ source, size }) {
-  return <IconTile icon={CHANNEL_KINDS[source.kind].icon} color={source.color} size={size} />;
 }
 
 const styles = StyleSheet.create({

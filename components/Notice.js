@@ -10,7 +10,6 @@ import { Row } from './Stack';
 const ICONS = {
   danger: 'alert-circle',
   warning: 'warning-outline',
-  success: 'checkmark-circle-outline',
 };
 
 /** An inline message. Without tone it is a plain footnote; children is a trailing control. */

@@ -14,7 +14,6 @@ export function Stat({
   variant = 'number',
   align = 'left',
   flex = 1,
-  color = 'textPrimary',
   dotColor,
   isOnHeader = false,
   testID,
@@ -35,7 +34,7 @@ export function Stat({
       <FittedText
         variant={variant}
         align={align}
-        color={isOnHeader ? 'headerText' : color}
+        color={isOnHeader ? 'headerText' : 'textPrimary'}
         testID={testID}
       >
         {value}

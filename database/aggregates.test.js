@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
+import { sumBy } from '@/domain/arrays';
 import { addDays, containsDate } from '@/domain/dates';
-import { sumBy, sumTotals, ZERO_TOTALS } from '@/domain/metrics';
+import { sumTotals, ZERO_TOTALS } from '@/domain/metrics';
 import {
   addCampaign,
   addChannel,

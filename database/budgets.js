@@ -76,9 +76,13 @@ export const budgetQueries = {
     return attachPacing(connection, budgets, today);
   },
 
-  /** Returns each target's budget for range (see findBudgetForRange), ordered by status. */
-  async listBudgetsForRange(connection, { range, today, channelId = null }) {
-    const condition = `period_end >= :startDate AND ${IS_IN_CHANNEL}`;
+  /**
+   * Returns each target's budget for range (see findBudgetForRange), ordered by status.
+   * excludesLaterBudgets considers only the budgets that overlap range.
+   */
+  async listBudgetsForRange(connection, { range, today, channelId = null, excludesLaterBudgets }) {
+    const startCondition = excludesLaterBudgets ? 'AND period_start <= :endDate' : '';
+    const condition = `period_end >= :startDate ${startCondition} AND ${IS_IN_CHANNEL}`;
     const budgetsByTargetId = new Map();
     for (const budget of await selectBudgets(connection, condition, { ...range, channelId })) {
       if (!budgetsByTargetId.has(budget.targetId)) budgetsByTargetId.set(budget.targetId, []);

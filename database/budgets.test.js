@@ -116,6 +116,19 @@ describe('listBudgetsForRange', () => {
     expect(budgets).toMatchObject([{ id }]);
   });
 
+  test('prefers an ended budget in range to a later one with excludesLaterBudgets', async () => {
+    const id = await addBudget(repository, { targetId: campaignId, periodEnd: '2027-03-10' });
+    await addBudget(repository, { targetId: campaignId, ...APRIL });
+
+    const budgets = await repository.listBudgetsForRange({
+      range: MARCH_TO_DATE,
+      today: TODAY,
+      excludesLaterBudgets: true,
+    });
+
+    expect(budgets).toMatchObject([{ id }]);
+  });
+
   test('orders by status: over, under, onTrack, notStarted', async () => {
     await addBudget(repository, { targetId: campaignId, ...APRIL });
     for (const amountCents of [348000, 100, 600000]) {

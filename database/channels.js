@@ -4,13 +4,9 @@ import { applyBudgetChange } from './budgets';
 import { CHANNELS, deleteRecords, saveRecord, selectRecord } from './tables';
 
 export const channelQueries = {
-  /** Returns every channel with its campaignCount, ordered by name. */
+  /** Returns every channel, ordered by name. */
   async listChannels(connection) {
-    const channels = await connection.selectAll(
-      `SELECT ${CHANNELS.selectList},
-         (SELECT count(*) FROM campaigns WHERE channel_id = channels.id) AS campaignCount
-       FROM channels`,
-    );
+    const channels = await connection.selectAll(`SELECT ${CHANNELS.selectList} FROM channels`);
     return channels.sort(compareByName);
   },
 

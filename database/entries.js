@@ -94,11 +94,14 @@ export const entryCommands = {
     }
   },
 
-  /** Inserts one campaign's entries, as a batch if there are several, and marks it as last used. */
-  async addEntries(connection, entries) {
+  /**
+   * Inserts one campaign's entries, as a batch if there are several, in place of replacedEntries,
+   * and marks the campaign as last used.
+   */
+  async addEntries(connection, entries, replacedEntries = []) {
     const batchId = entries.length > 1 ? connection.createId() : null;
     const savedEntries = entries.map((entry) => ({ ...entry, batchId }));
-    await entryCommands.writeEntries(connection, { savedEntries });
+    await entryCommands.writeEntries(connection, { savedEntries, deletedEntries: replacedEntries });
     await connection.execute('UPDATE settings SET last_campaign_id = :campaignId', entries[0]);
   },
 };

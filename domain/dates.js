@@ -117,6 +117,10 @@ export function getPeriodRange({ periodStart, periodEnd }) {
   return { startDate: periodStart, endDate: periodEnd };
 }
 
+export function getRangePeriod({ startDate, endDate }) {
+  return { periodStart: startDate, periodEnd: endDate };
+}
+
 export function compareDates(firstDate, secondDate) {
   if (firstDate === secondDate) return 0;
   return firstDate < secondDate ? -1 : 1;

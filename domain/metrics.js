@@ -1,10 +1,8 @@
+import { sumBy } from './arrays';
+
 // Totals are { spendCents, revenueCents, conversions }. Every ratio is derived from totals.
 
 export const ZERO_TOTALS = Object.freeze({ spendCents: 0, revenueCents: 0, conversions: 0 });
-
-export function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 export function sumTotals(totalsList) {
   return {
@@ -81,6 +79,14 @@ export const METRICS = {
     getValue: (totals) => totals.conversions,
   },
   cpa: { label: 'CPA', unit: 'money', polarity: -1, getValue: calculateCpaCents },
+};
+
+export const KPI_LABELS = {
+  spend: 'Total spend',
+  revenue: 'Revenue',
+  roas: 'ROAS',
+  conversions: 'Conversions',
+  cpa: 'Average CPA',
 };
 
 /** Returns 'favourable', 'unfavourable' or 'neutral' for a signed change in a metric. */

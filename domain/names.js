@@ -1,3 +1,5 @@
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+
 const collator = new Intl.Collator(undefined, { numeric: true });
 
 // Unicode decomposition leaves these letter variants unchanged.
@@ -23,4 +25,14 @@ export function matchesSearch(text, query) {
 
 export function compareByName(first, second) {
   return collator.compare(first.name, second.name);
+}
+
+/** Appends suffix, shortening name so that the result is a valid name. */
+export function appendNameSuffix(name, suffix) {
+  return (
+    [...name]
+      .slice(0, MAX_NAME_LENGTH - suffix.length)
+      .join('')
+      .trimEnd() + suffix
+  );
 }

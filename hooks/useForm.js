@@ -14,7 +14,7 @@ export function useForm({ initialValues, schema }) {
   const [values, setAllValues] = useState(initialValues);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
   const isDirty = !isEqual(values, savedValues);
-  const { isLeaving, leave } = useLeaveGuard(isDirty);
+  const { isLeaving, leaveScreen } = useLeaveGuard(isDirty);
   const isSubmittingRef = useRef(false);
   const isClosedRef = useRef(false);
 
@@ -32,7 +32,6 @@ export function useForm({ initialValues, schema }) {
   return {
     values,
     errors,
-    isDirty,
     invalidSubmitCount,
     setValues,
 
@@ -66,7 +65,7 @@ export function useForm({ initialValues, schema }) {
     /** Leaves the screen without asking: calls navigate, or goes back without it. */
     close(navigate) {
       isClosedRef.current = true;
-      leave(navigate);
+      leaveScreen(navigate);
     },
   };
 }

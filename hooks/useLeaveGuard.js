@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { requestConfirmation } from '@/context/feedbackStore';
 
-export function confirmDiscard() {
+function confirmDiscard() {
   return requestConfirmation({
     title: 'Discard changes?',
     message: 'What you changed here has not been saved.',
@@ -14,24 +14,24 @@ export function confirmDiscard() {
 }
 
 /**
- * Asks before the screen is removed while isDirty. leave(navigate) skips the question, and calls
+ * Asks before the screen is removed while isDirty. leaveScreen(navigate) skips the question, and calls
  * navigate, or goes back without it.
  */
 export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
-  const [exit, setExit] = useState(null);
+  const [pendingNavigation, setPendingNavigation] = useState(null);
 
-  usePreventRemove(isDirty && !exit, async ({ data }) => {
+  usePreventRemove(isDirty && !pendingNavigation, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   // usePreventRemove reads the last render's flag, so navigation waits for the next render.
   useEffect(() => {
-    exit?.navigate();
-  }, [exit]);
+    pendingNavigation?.navigate();
+  }, [pendingNavigation]);
 
   return {
-    isLeaving: exit !== null,
-    leave: (navigate) => setExit({ navigate: navigate ?? navigation.goBack }),
+    isLeaving: pendingNavigation !== null,
+    leaveScreen: (navigate) => setPendingNavigation({ navigate: navigate ?? navigation.goBack }),
   };
 }

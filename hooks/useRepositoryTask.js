@@ -3,7 +3,7 @@ import { useContext, useRef, useState } from 'react';
 import { RepositoryContext } from '@/context/RepositoryContext';
 
 /**
- * Runs long read-only work on demand, and returns { run, progress }. run(task) calls
+ * Runs long read-only work on demand, and returns { runTask, progress }. runTask(task) calls
  * task(repository, onProgress) and resolves with { value } or { error }. A call made while another
  * is pending resolves with {}. progress is the completed fraction, or null while idle.
  */
@@ -12,7 +12,7 @@ export function useRepositoryTask() {
   const [progress, setProgress] = useState(null);
   const isRunningRef = useRef(false);
 
-  async function run(task) {
+  async function runTask(task) {
     if (isRunningRef.current) return {};
     isRunningRef.current = true;
     setProgress(0);
@@ -25,5 +25,5 @@ export function useRepositoryTask() {
     return result;
   }
 
-  return { run, progress };
+  return { runTask, progress };
 }

@@ -43,7 +43,7 @@ function InlineDatePicker({ title, value, maximumDate, onSelect, onClose }) {
       title={title}
       onClose={onClose}
       footer={<Button label="Done" onPress={() => onSelect(draftDate)} />}
-      scrollsItself
+      hasOwnScrollView
     >
       <DateTimePicker
         mode="date"

@@ -1,8 +1,8 @@
 // Valid test data with overrides. The add and save functions store it in a repository.
+import { sumBy } from '@/domain/arrays';
 import { calculatePacing } from '@/domain/budgets/pacing';
 import { addDays } from '@/domain/dates';
 import { createFormatter } from '@/domain/formatting/formatter';
-import { sumBy } from '@/domain/metrics';
 
 /** A Thursday. */
 export const TODAY = '2027-03-18';

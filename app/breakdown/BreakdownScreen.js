@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { GranularityControl } from '@/components/charts/TrendCard';
+import { GranularityControl } from '@/components/charts/GranularityControl';
 import { EmptyRangeState } from '@/components/entries/EmptyRangeState';
 import { RangeStepper } from '@/components/range/RangeStepper';
 import { ListScreen } from '@/components/screen/Screen';
@@ -11,7 +11,6 @@ import { useOverviewParams } from '@/hooks/useOverviewParams';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
 import { BucketRow, BucketTableHeader } from './BucketTable';
-import { getEntryDefaults } from './entryDefaults';
 import { FunnelCard } from './FunnelCard';
 import { loadBreakdown } from './loadBreakdown';
 import { SpendSplitCard } from './SpendSplitCard';
@@ -20,7 +19,7 @@ import { SpendSplitCard } from './SpendSplitCard';
 export function BreakdownScreen({ navigation, route }) {
   const { scope } = route.params;
   const isAllTime = route.params.range === null;
-  const { granularity, weekStart, today, range: sharedRange } = useOverviewParams();
+  const { granularity, weekStart, range: sharedRange } = useOverviewParams();
   const { formatBucket } = useFormatter();
   const range = isAllTime ? null : sharedRange;
   const query = useRepositoryQuery(loadBreakdown, { scope, range, granularity, weekStart });
@@ -55,9 +54,7 @@ export function BreakdownScreen({ navigation, route }) {
         initialNumToRender: 8,
       }}
     >
-      {data?.hasEntries === false && (
-        <EmptyRangeState params={getEntryDefaults({ scope, range }, today)} />
-      )}
+      {data?.hasEntries === false && <EmptyRangeState scope={scope} range={range} />}
       {data?.hasEntries && (
         <>
           {data.total.spendCents > 0 && (

@@ -2,17 +2,15 @@ import { EmptyState } from '@/components/EmptyState';
 import { AddEntryButtons } from '@/components/entries/AddEntryButtons';
 import { ListScreen } from '@/components/screen/Screen';
 import { Row } from '@/components/Stack';
-import { useFormatter, useToday } from '@/hooks/useEnvironment';
+import { useFormatter } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
-import { getEntryDefaults } from './entryDefaults';
 import { loadScopeName } from './loadScopeName';
 import { useTimeline } from '../timeline/useTimeline';
 
 /** Lists the entries behind a figure. Takes the params { scope, range }. */
 export function EntriesScreen({ route }) {
   const { scope, range } = route.params;
-  const today = useToday();
   const { formatRange } = useFormatter();
   const { data: scopeName } = useRepositoryQuery(loadScopeName, scope);
   const { query, isEmpty, listProps } = useTimeline({ scope, range });
@@ -25,7 +23,7 @@ export function EntriesScreen({ route }) {
       listProps={listProps}
       footer={
         <Row>
-          <AddEntryButtons params={getEntryDefaults({ scope, range }, today)} />
+          <AddEntryButtons scope={scope} range={range} />
         </Row>
       }
     >

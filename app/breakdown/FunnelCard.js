@@ -15,7 +15,7 @@ const STEP_INSET = 10;
 /** steps are those of createFunnelSteps. */
 export function FunnelCard({ steps }) {
   return (
-    <Card testID="funnel">
+    <Card>
       <AppText variant="section" role="heading">
         Funnel
       </AppText>

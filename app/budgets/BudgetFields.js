@@ -4,14 +4,15 @@ import { AmountField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Row } from '@/components/Stack';
+import { listOptions } from '@/constants/options';
 import { getMonthPeriod } from '@/domain/budgets/budgetForm';
+import { findPeriodPreset } from '@/domain/budgets/budgets';
 import { useToday } from '@/hooks/useEnvironment';
 
-// Each value is a month offset from today.
-const MONTH_OPTIONS = [
-  { value: 0, label: 'This month' },
-  { value: 1, label: 'Next month' },
-];
+const PERIOD_PRESETS = {
+  thisMonth: { label: 'This month', getPeriod: (today) => getMonthPeriod(today, 0) },
+  nextMonth: { label: 'Next month', getPeriod: (today) => getMonthPeriod(today, 1) },
+};
 
 /** The amount and period of a budget. budgetFields is the result of useBudgetFields. */
 export function BudgetFields({ form, budgetFields, autoFocus }) {
@@ -22,10 +23,6 @@ export function BudgetFields({ form, budgetFields, autoFocus }) {
   const optionalHint = shownBudget
     ? 'Clear the amount to remove this budget.'
     : 'Leave empty for no budget.';
-  const selectedMonth = MONTH_OPTIONS.find(({ value }) => {
-    const { periodStart, periodEnd } = getMonthPeriod(today, value);
-    return periodStart === values.periodStart && periodEnd === values.periodEnd;
-  });
 
   const setValues = (changes) =>
     form.setValues(({ budget }) => ({ budget: { ...budget, ...changes } }));
@@ -46,14 +43,19 @@ export function BudgetFields({ form, budgetFields, autoFocus }) {
       />
       <ChoiceField
         label="Budget period"
-        options={MONTH_OPTIONS}
-        value={selectedMonth?.value}
-        onChange={(monthOffset) => setValues(getMonthPeriod(today, monthOffset))}
+        options={listOptions(PERIOD_PRESETS)}
+        value={findPeriodPreset(PERIOD_PRESETS, values, today)}
+        onChange={(presetKey) => setValues(PERIOD_PRESETS[presetKey].getPeriod(today))}
         columnCount={2}
       />
       <Row align="flex-start">
         <DateField label="Budget start" isFlexible {...getFieldProps('periodStart')} />
-        <DateField label="Budget end" isFlexible {...getFieldProps('periodEnd')} />
+        <DateField
+          label="Budget end"
+          minimumInitialDate={values.periodStart}
+          isFlexible
+          {...getFieldProps('periodEnd')}
+        />
       </Row>
       {notice && <Notice {...notice} />}
     </>

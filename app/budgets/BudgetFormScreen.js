@@ -32,7 +32,10 @@ function BudgetForm({ title, id, targetType, draft, target, budgets }) {
   const today = useToday();
   const { mutate, isPending, errorMessage } = useRepositoryMutation();
   const shownBudget = budgets.find((budget) => budget.id === id) ?? null;
-  const budgetFields = useBudgetFields({ budgets, shownBudget }, { isOptional: false });
+  const budgetFields = useBudgetFields(
+    { budgets, shownBudget, movesShownBudget: true },
+    { isOptional: false },
+  );
   const form = useForm({
     initialValues: {
       budget: draft ? getBudgetFieldValues(draft, today, formatter) : budgetFields.initialValues,

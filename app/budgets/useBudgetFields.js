@@ -11,7 +11,7 @@ import { useFormatter, useLocale, useToday } from '@/hooks/useEnvironment';
 
 /**
  * The rules behind BudgetFields, for a form that keeps initialValues and schema under its `budget`
- * key. target is { budgets, shownBudget }: the target's budgets, and the one to edit or null.
+ * key. target is the second argument of resolveBudgetChange.
  */
 export function useBudgetFields(target, { isOptional }) {
   const formatter = useFormatter();

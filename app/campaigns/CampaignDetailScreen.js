@@ -77,7 +77,7 @@ function CampaignDetail({ query, onAllTimeChange }) {
       }
       footer={
         <Row>
-          <AddEntryButtons icon="add" params={{ campaignId: campaign.id }} />
+          <AddEntryButtons icon="add" scope={scope} />
         </Row>
       }
       listProps={timeline.listProps}

@@ -9,7 +9,6 @@ import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
 import { createCampaignFormSchema } from '@/domain/campaigns/campaignForm';
-import { getLaterDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useEnvironment';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
@@ -19,7 +18,7 @@ import { loadCampaignForm } from './loadCampaignForm';
 import { TargetFormScreen } from '../targetForm/TargetFormScreen';
 import { useTargetForm } from '../targetForm/useTargetForm';
 
-/** params is { id?, channelId?, isSetup?, returnRouteName? }. */
+/** params is { id?, channelId?, startDate?, isSetup?, returnRouteName? }. */
 export function CampaignFormScreen({ route: { params = {} } }) {
   const query = useRepositoryQuery(loadCampaignForm, { id: params.id });
   const title = params.id ? 'Edit campaign' : 'New campaign';
@@ -40,7 +39,7 @@ function CampaignForm({ title, params, data }) {
     initialValues: {
       name: campaign?.name ?? '',
       channelId: campaign?.channelId ?? params.channelId ?? onlyChannelId,
-      startDate: campaign?.startDate ?? today,
+      startDate: campaign?.startDate ?? params.startDate ?? today,
       endDate: campaign?.endDate ?? null,
       notes: campaign?.notes ?? '',
     },
@@ -87,7 +86,6 @@ function CampaignForm({ title, params, data }) {
 }
 
 function CampaignDateFields({ form }) {
-  const today = useToday();
   const { startDate, endDate } = form.values;
   return (
     <Column>
@@ -96,7 +94,7 @@ function CampaignDateFields({ form }) {
         <DateField
           label="End date"
           placeholder="None"
-          initialDate={getLaterDate(startDate, today)}
+          minimumInitialDate={startDate}
           isFlexible
           {...form.getFieldProps('endDate')}
         />

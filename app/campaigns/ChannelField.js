@@ -2,8 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { SelectField } from '@/components/fields/SelectField';
-import { ChannelIcon } from '@/components/IconTile';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { Row } from '@/components/Stack';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
-import { ChannelIcon } from '@/components/IconTile';
 import { LoadingFormScreen } from '@/components/screen/FormScreen';
 import { CHANNEL_KINDS, listOptions } from '@/constants/options';
 import { createChannelFormSchema, findLeastUsedColor } from '@/domain/channels/channelForm';

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { MetricStat } from '@/components/figures/MetricStat';
-import { ChannelIcon } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -29,12 +29,11 @@ export function ChannelCard({ channel, mix, onPress }) {
           </AppText>
         </Column>
       </Row>
-      <Row gap="xs" align="flex-end">
+      <Row gap="xs" align="flex-start">
         <MetricStat metricId="spend" totals={channel} variant="figure" flex={3} />
         <MetricStat
           {...(mix.isLeadsOnly ? COST_PER_LEAD_PROPS : ROAS_PROPS)}
           totals={channel}
-          variant="figure"
           align="right"
         />
       </Row>

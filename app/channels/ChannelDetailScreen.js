@@ -80,17 +80,17 @@ export function ChannelDetailScreen({ navigation, route }) {
         ),
       }}
     >
-      {showsTiles && <SheetKpiTiles {...tileProps} />}
-      {data && <ChannelSections detail={data} currentBudget={currentBudget} />}
+      {data?.hasEntries && <SheetKpiTiles {...tileProps} />}
+      {data && <ChannelSections detail={data} range={params.range} currentBudget={currentBudget} />}
     </ListScreen>
   );
 }
 
 /** The sections between the KPI tiles and the campaign list. detail is from loadChannelDetail. */
-function ChannelSections({ detail, currentBudget }) {
+function ChannelSections({ detail, range, currentBudget }) {
   const navigation = useNavigation();
   const { channel, mix, scope, campaigns, hasEntries } = detail;
-  const addCampaign = () => navigation.navigate('CampaignForm', { channelId: channel.id });
+  const openCampaignForm = () => navigation.navigate('CampaignForm', { channelId: channel.id });
   // Other budgets are left out, because BudgetHistory lists them on the same screen.
   const budgetSection = (
     <BudgetSection budgets={currentBudget ? [currentBudget] : []} target={scope} />
@@ -104,14 +104,13 @@ function ChannelSections({ detail, currentBudget }) {
           title="No campaigns yet"
           message="Spend and results belong to a campaign. Add one to start tracking this channel."
         >
-          <Button label="Add campaign" isFlexible onPress={addCampaign} />
+          <Button label="Add campaign" isFlexible onPress={openCampaignForm} />
         </EmptyState>
         {budgetSection}
       </>
     );
   }
 
-  const entryCampaign = campaigns.find(({ state }) => state === 'active') ?? campaigns[0];
   return (
     <>
       {hasEntries ? (
@@ -121,7 +120,7 @@ function ChannelSections({ detail, currentBudget }) {
           onOpenBreakdown={() => navigation.navigate('Breakdown', { scope })}
         />
       ) : (
-        <EmptyRangeState params={{ campaignId: entryCampaign.id }} />
+        <EmptyRangeState scope={scope} range={range} />
       )}
       {budgetSection}
       {hasEntries && mix.channels.length > 1 && <ShareCard channel={channel} mix={mix} />}
@@ -131,7 +130,7 @@ function ChannelSections({ detail, currentBudget }) {
         currentTargetId={channel.id}
       />
       <SectionHeader title="Campaigns">
-        <TextButton label="Add campaign" icon="add" onPress={addCampaign} />
+        <TextButton label="Add campaign" icon="add" onPress={openCampaignForm} />
       </SectionHeader>
     </>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { Icon } from '@/components/Icon';
-import { ChannelIcon } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Column } from '@/components/Stack';

@@ -11,8 +11,10 @@ import { ListScreen } from '@/components/screen/Screen';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { SIZES, SPACING } from '@/constants/theme';
+import { splitIntoChunks } from '@/domain/arrays';
+import { getDefaultEntryDate } from '@/domain/entries/entryForm';
 import { hasActivity } from '@/domain/metrics';
-import { useFormatter } from '@/hooks/useEnvironment';
+import { useFormatter, useToday } from '@/hooks/useEnvironment';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 
@@ -21,6 +23,7 @@ import { loadChannelMix } from './loadChannelMix';
 
 export function ChannelsScreen({ navigation }) {
   const { range } = useReportingPeriod();
+  const today = useToday();
   const query = useRepositoryQuery(loadChannelMix, { range });
   const mix = query.data;
   const isEmpty = mix?.channels.length === 0;
@@ -52,7 +55,7 @@ export function ChannelsScreen({ navigation }) {
       header={!isEmpty && <Summary mix={mix} onCompare={() => navigation.navigate('Compare')} />}
       floatingButton={!isEmpty && <FloatingButton label="Add channel" onPress={openChannelForm} />}
       listProps={{
-        data: mix && splitIntoPairs(mix.channels),
+        data: mix && splitIntoChunks(mix.channels, 2),
         keyExtractor: (pair) => pair[0].id,
         renderItem: renderPair,
         initialNumToRender: 4,
@@ -73,7 +76,12 @@ export function ChannelsScreen({ navigation }) {
             <TextButton
               label="Add spend"
               color="info"
-              onPress={() => navigation.navigate('EntryForm', { entryType: 'spend' })}
+              onPress={() =>
+                navigation.navigate('EntryForm', {
+                  entryType: 'spend',
+                  date: getDefaultEntryDate(range, today),
+                })
+              }
             />
           </Notice>
         </Column>
@@ -95,12 +103,6 @@ function Summary({ mix, onCompare }) {
       </Column>
       <HeaderPill label="Compare" icon="git-compare" isAccented onPress={onCompare} />
     </Row>
-  );
-}
-
-function splitIntoPairs(channels) {
-  return Array.from({ length: Math.ceil(channels.length / 2) }, (_, index) =>
-    channels.slice(2 * index, 2 * index + 2),
   );
 }
 

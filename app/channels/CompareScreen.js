@@ -69,7 +69,7 @@ export function CompareScreen({ navigation }) {
         (hasActivity(mix.totals) ? (
           <ComparisonTable channels={selectedChannels} isLeadsOnly={mix.isLeadsOnly} />
         ) : (
-          <EmptyRangeState />
+          <EmptyRangeState range={range} />
         ))}
       {isSheetOpen && (
         <ChannelSelectionSheet

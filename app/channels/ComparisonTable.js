@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { ProgressBar } from '@/components/charts/ProgressBar';
 import { Divider } from '@/components/Divider';
 import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
-import { ChannelIcon } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/theme';

@@ -61,7 +61,7 @@ export function DashboardScreen({ navigation }) {
           onOpenBreakdown={() => navigation.navigate('Breakdown', { scope: data.scope })}
         />
       )}
-      {data?.hasEntries === false && <EmptyRangeState />}
+      {data?.hasEntries === false && <EmptyRangeState scope={data.scope} range={params.range} />}
       {data?.budgets.length > 0 && <PacingStrip budgets={data.budgets} />}
       {data && <QueryStatus query={signalQuery} />}
       {showsSignals && <TopSignals signalData={signalData} channelId={signalData.channelId} />}

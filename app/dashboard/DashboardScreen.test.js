@@ -8,6 +8,7 @@ import {
   addResultEntry,
   addSpendEntry,
   getDateDaysAgo,
+  saveSettings,
 } from '@/test/builders';
 import { fireAndFlush, getKpiTile, pickDate, pressButton, selectRadio } from '@/test/interactions';
 import { createOnboardedRepository, flushUpdates, renderApp } from '@/test/renderApp';
@@ -48,6 +49,14 @@ describe('KPI tiles', () => {
     await renderApp(repository);
 
     expect(getKpiTile('spend').queryByText(/%/)).toBeNull();
+  });
+
+  test('put conversions before revenue for leads without revenue', async () => {
+    await saveSettings(repository, { conversionEvent: 'leads' });
+
+    await renderApp(repository);
+
+    expect(screen.getAllByTestId(/^kpi-/)[1]).toHaveTextContent(/^Conversions/);
   });
 
   test('hold the exact amount in the label of an abbreviated figure', async () => {

@@ -49,7 +49,7 @@ export function PlanScreen({ navigation }) {
   const { addLabel, routeName, renderItem, emptyState } = SEGMENTS[segmentKey];
   const items = query.data?.[segmentKey] ?? [];
   const isEmpty = query.data !== undefined && items.length === 0;
-  const addItem = () => navigation.navigate(routeName);
+  const openEditor = () => navigation.navigate(routeName);
 
   return (
     <ListScreen
@@ -57,7 +57,7 @@ export function PlanScreen({ navigation }) {
       title="Plan"
       query={query}
       listProps={{ data: items, renderItem, initialNumToRender: 5 }}
-      floatingButton={items.length > 0 && <FloatingButton label={addLabel} onPress={addItem} />}
+      floatingButton={items.length > 0 && <FloatingButton label={addLabel} onPress={openEditor} />}
     >
       {query.data && (
         <SegmentedControl
@@ -70,7 +70,7 @@ export function PlanScreen({ navigation }) {
       {isEmpty && !query.data.hasChannels && <NoChannelState returnRouteName="Tabs" />}
       {isEmpty && query.data.hasChannels && (
         <EmptyState {...emptyState}>
-          <Button label={addLabel} isFlexible onPress={addItem} />
+          <Button label={addLabel} isFlexible onPress={openEditor} />
         </EmptyState>
       )}
     </ListScreen>

@@ -20,7 +20,7 @@ export function ReportSheet({ channelId, onClose }) {
   const { range, granularity, today } = params;
   const query = useRepositoryQuery(loadChannelScope, { channelId });
   const channel = query.data?.channel;
-  const { shareReport, cancel, pendingFormat, progress, hasFailed } = useReportSharing({
+  const { shareReport, cancelSharing, pendingFormat, progress, hasFailed } = useReportSharing({
     params,
     channel,
     onShared: onClose,
@@ -29,7 +29,7 @@ export function ReportSheet({ channelId, onClose }) {
   const lastSections = containsDate(range, today) ? ', pacing and signals' : ' and pacing';
 
   function handleClose() {
-    cancel();
+    cancelSharing();
     onClose();
   }
 

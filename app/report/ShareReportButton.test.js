@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
 import { updateViewState } from '@/context/viewStore';
-import { sumBy } from '@/domain/metrics';
+import { sumBy } from '@/domain/arrays';
 import {
   addBudget,
   addCampaign,

@@ -1,4 +1,3 @@
-import { findOverlappingBudgets } from '@/domain/budgets/budgets';
 import { containsDate } from '@/domain/dates';
 import { compareBySpend, hasActivity } from '@/domain/metrics';
 
@@ -17,7 +16,7 @@ export async function loadReport(repository, params) {
     loadOverview(repository, { ...params, scope }),
     channel ? [] : repository.listChannelTotals({ range }),
     repository.listCampaignTotals({ scope, range }),
-    repository.listBudgetsForRange({ range, today, channelId }),
+    repository.listBudgetsForRange({ range, today, channelId, excludesLaterBudgets: true }),
     // Signals describe today, so they would mislead in a report on another period.
     containsDate(range, today) ? loadSignals(repository, { today, channelId }) : { signals: [] },
   ]);
@@ -29,7 +28,7 @@ export async function loadReport(repository, params) {
     channel,
     channels: rankBySpend(channels),
     campaigns: rankBySpend(campaigns),
-    budgets: findOverlappingBudgets(budgets, range),
+    budgets,
     signals: signalResult.signals,
   };
 }

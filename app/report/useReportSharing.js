@@ -11,14 +11,14 @@ import { loadReportCsv } from './loadReportCsv';
 
 /**
  * shareReport(format) builds a 'pdf' or 'csv' report for params and opens the share sheet. After
- * cancel(), a report that is still being read is not shared.
+ * cancelSharing(), a report that is still being read is not shared.
  */
 export function useReportSharing({ params, channel, onShared }) {
   const { files, printer } = useServices();
   const formatter = useFormatter();
   const settings = useSettings();
   const { languageTag, decimalSeparator } = useLocale();
-  const { run, progress } = useRepositoryTask();
+  const { runTask, progress } = useRepositoryTask();
   const [{ pendingFormat, hasFailed }, setStatus] = useState({});
   const isCancelledRef = useRef(false);
 
@@ -38,7 +38,7 @@ export function useReportSharing({ params, channel, onShared }) {
   }
 
   async function shareReport(format) {
-    const { error } = await run(async (repository, onProgress) => {
+    const { error } = await runTask(async (repository, onProgress) => {
       setStatus({ pendingFormat: format });
       const share = format === 'pdf' ? sharePdf : shareCsv;
       await share(repository, getReportFileName({ channel, ...params }, format), onProgress);
@@ -47,9 +47,9 @@ export function useReportSharing({ params, channel, onShared }) {
     if (error) setStatus({ hasFailed: true });
   }
 
-  function cancel() {
+  function cancelSharing() {
     isCancelledRef.current = true;
   }
 
-  return { shareReport, cancel, pendingFormat, progress, hasFailed };
+  return { shareReport, cancelSharing, pendingFormat, progress, hasFailed };
 }

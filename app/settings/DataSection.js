@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { ProgressDialog } from '@/components/overlay/ProgressDialog';
 import { SectionHeader } from '@/components/SectionHeader';
 
-import { ProgressDialog } from './ProgressDialog';
 import { RowGroup } from './RowGroup';
 import { useBackupExport } from './useBackupExport';
 import { useDataErasure } from './useDataErasure';

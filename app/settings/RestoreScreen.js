@@ -4,11 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
+import { ProgressDialog } from '@/components/overlay/ProgressDialog';
 import { Screen } from '@/components/screen/Screen';
 import { InvalidBackupError } from '@/domain/backup/InvalidBackupError';
 
 import { BackupSummary } from './BackupSummary';
-import { ProgressDialog } from './ProgressDialog';
 import { useRestore } from './useRestore';
 
 export function RestoreScreen() {

@@ -47,7 +47,7 @@ export const CALCULATION_SECTIONS = [
         ...CHANNEL_LABELS.costCentre,
         text: 'Its share of revenue is no greater than its share of spend.',
       },
-      { ...CHANNEL_LABELS.belowBreakEven, text: 'Its ROAS is under 1.' },
+      { label: 'Below break-even', text: 'Its ROAS is under 1.' },
       { ...CHANNEL_LABELS.noActivity, text: 'It has no spend and no revenue in the range.' },
     ],
     note: 'If you count leads and record no revenue, channels show share of leads and cost per lead instead.',

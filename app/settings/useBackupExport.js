@@ -12,10 +12,10 @@ import { useServices } from '@/hooks/useServices';
 export function useBackupExport() {
   const { clock, files } = useServices();
   const today = useToday();
-  const { run, progress } = useRepositoryTask();
+  const { runTask, progress } = useRepositoryTask();
 
   async function exportBackup() {
-    const { value: isShown = false, error } = await run(async (repository, onProgress) => {
+    const { value: isShown = false, error } = await runTask(async (repository, onProgress) => {
       const records = await repository.readAllRecords();
       const text = await serializeBackup(records, { exportedAt: clock.getNow(), onProgress });
       const fileName = getBackupFileName(today);

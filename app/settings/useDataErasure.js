@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { requestChoice, showToast } from '@/context/feedbackStore';
+import { hideToast, requestChoice, showToast } from '@/context/feedbackStore';
 import { resetViewState } from '@/context/viewStore';
 import { useFormatter } from '@/hooks/useEnvironment';
 import { useRepositoryMutation } from '@/hooks/useRepositoryMutation';
@@ -44,6 +44,8 @@ export function useDataErasure({ counts, exportBackup }) {
     const { isSuccess } = await mutate((repository) => repository.eraseAllRecords());
     if (!isSuccess) return;
     resetViewState();
+    // A pending Undo refers to erased records.
+    hideToast();
     navigation.getParent().reset({ index: 0, routes: [{ name: 'Onboarding' }] });
     await files.clearCache().catch(() => {
       showToast({ message: 'Data erased, but some exported files could not be removed' });

@@ -15,13 +15,13 @@ import { useServices } from '@/hooks/useServices';
 export function useRestore() {
   const navigation = useNavigation();
   const { files } = useServices();
-  const { run, progress: checkProgress } = useRepositoryTask();
+  const { runTask, progress: checkProgress } = useRepositoryTask();
   const { mutate, isPending: isImporting, errorMessage } = useRepositoryMutation();
   const [{ backup, fileError, isChecking }, setSelection] = useState({});
   const [importProgress, setImportProgress] = useState(0);
 
   async function chooseFile() {
-    const { value, error } = await run(async (repository, onProgress) => {
+    const { value, error } = await runTask(async (repository, onProgress) => {
       const file = await files.pickFile();
       if (!file) return null;
       // This also releases the previous file's records before the next are parsed.

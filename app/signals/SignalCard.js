@@ -23,7 +23,7 @@ export function SignalCard({ signal, isLinked = true, isSwiping = false, onDismi
   const navigation = useNavigation();
   const description = describeSignal(signal, useFormatter());
   const { title, sentence, evidence, periodLabel, severityLabel, icon, tone } = description;
-  const { ruleId, targetType, targetId } = signal;
+  const { ruleId, targetId } = signal;
   const hasScenario = ruleId === 'scale';
   const Body = isLinked ? Touchable : Column;
   const linkProps = { disabled: isSwiping, onPress: () => openTarget(navigation, signal) };
@@ -58,7 +58,7 @@ export function SignalCard({ signal, isLinked = true, isSwiping = false, onDismi
                 label="Try a scenario"
                 aria-label={`Try a scenario for ${signal.targetName}`}
                 icon="options-outline"
-                onPress={() => navigation.navigate('Scenario', { targetType, targetId })}
+                onPress={() => navigation.navigate('Scenario', { targetId })}
               />
             )}
             {onDismiss && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { showToast } from '@/context/feedbackStore';
 import { findCurrentBudget } from '@/domain/budgets/budgets';
@@ -21,6 +22,7 @@ export function useTargetForm({ id, budgets, initialValues, createSchema, write,
   const shownBudget = findCurrentBudget(budgets, useToday());
   const budgetFields = useBudgetFields({ budgets, shownBudget }, { isOptional: true });
   const { mutate, isPending, errorMessage } = useRepositoryMutation();
+  const [isDeleting, setIsDeleting] = useState(false);
   const form = useForm({
     initialValues: { ...initialValues, budget: budgetFields.initialValues },
     schema: createSchema(budgetFields.schema),
@@ -39,7 +41,9 @@ export function useTargetForm({ id, budgets, initialValues, createSchema, write,
 
   /** Runs writeDeletion(repository), then leaves the screens of all deletedRecords. */
   async function deleteTarget({ writeDeletion, deletedRecords, toastMessage }) {
+    setIsDeleting(true);
     const { isSuccess } = await mutate(writeDeletion);
+    setIsDeleting(false);
     if (!isSuccess) return;
     showToast({ message: toastMessage });
     form.close(() => popDeletedRoutes(navigation, deletedRecords));
@@ -49,6 +53,7 @@ export function useTargetForm({ id, budgets, initialValues, createSchema, write,
     form,
     budgetFields,
     isPending,
+    isDeleting,
     errorMessage,
     submitForm: () => form.submit(saveTarget),
     deleteTarget,

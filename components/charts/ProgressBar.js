@@ -30,7 +30,6 @@ export function ProgressBar({ fraction, color, markerFraction = null }) {
         )}
         {markerFraction !== null && (
           <Rect
-            testID="expected-spend-marker"
             x={formatClampedPercent(markerFraction, 0, 0.99)}
             width={2}
             height={height}

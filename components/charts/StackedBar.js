@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/constants/theme';
-import { sumBy } from '@/domain/metrics';
+import { sumBy } from '@/domain/arrays';
 import { useTheme } from '@/hooks/useTheme';
 
 /**

@@ -1,33 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { GRANULARITIES, listOptions } from '@/constants/options';
 import { SPACING } from '@/constants/theme';
-import { updateViewState, useViewStore } from '@/context/viewStore';
 import { calculateRoas, hasActivity, isLeadsOnly, sumTotals } from '@/domain/metrics';
 import { useFormatter, useSettings } from '@/hooks/useEnvironment';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { SegmentedControl } from '../SegmentedControl';
 import { Column, Row } from '../Stack';
 import { Stat } from '../Stat';
 import { TextButton } from '../TextButton';
+import { GranularityControl } from './GranularityControl';
 import { TrendChart } from './TrendChart';
-
-/** The shared day, week or month control. */
-export function GranularityControl() {
-  const granularity = useViewStore((state) => state.granularity);
-  return (
-    <SegmentedControl
-      label="Group by"
-      fitsContent
-      options={listOptions(GRANULARITIES)}
-      value={granularity}
-      onChange={(value) => updateViewState({ granularity: value })}
-    />
-  );
-}
 
 /** The trend chart with its grouping control and readout. granularity is that of buckets. */
 export function TrendCard({ buckets, granularity, onOpenBreakdown }) {

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getDefaultEntryDate } from '@/domain/entries/entryForm';
+import { useToday } from '@/hooks/useEnvironment';
+
 import { Button } from '../Button';
 
-/** "Add spend" and "Add result", for a Row. params are passed on to the entry form. */
-export function AddEntryButtons({ params, icon }) {
+/** "Add spend" and "Add result", for a Row. The form starts inside the optional scope and range. */
+export function AddEntryButtons({ scope, range, icon }) {
   const navigation = useNavigation();
-  const openForm = (entryType) => navigation.navigate('EntryForm', { ...params, entryType });
+  const date = getDefaultEntryDate(range, useToday());
+  const openForm = (entryType) => navigation.navigate('EntryForm', { entryType, scope, date });
   return (
     <>
       <Button label="Add spend" icon={icon} isFlexible onPress={() => openForm('spend')} />

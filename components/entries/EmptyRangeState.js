@@ -1,14 +1,13 @@
 import { EmptyState } from '../EmptyState';
 import { AddEntryButtons } from './AddEntryButtons';
 
-/** params are passed on to the entry form. */
-export function EmptyRangeState({ params }) {
+export function EmptyRangeState({ scope, range }) {
   return (
     <EmptyState
       title="No data in this range"
       message="Add what you spent and what came back, and your totals appear here."
     >
-      <AddEntryButtons params={params} />
+      <AddEntryButtons scope={scope} range={range} />
     </EmptyState>
   );
 }

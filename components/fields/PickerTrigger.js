@@ -82,7 +82,7 @@ function WheelSheet({ label, options, value, onChange, onClose }) {
       title={label}
       onClose={onClose}
       footer={<Button label="Done" onPress={handleDone} />}
-      scrollsItself
+      hasOwnScrollView
     >
       <OptionPicker
         accessibilityLabel={label}

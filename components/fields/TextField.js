@@ -10,11 +10,11 @@ import { Field } from './Field';
 import { useControlStyle } from './useControlStyle';
 
 /** Takes no maxLength, which would truncate pasted text silently: the schema reports the limit. */
-export function TextField({ label, error, hint, isFlexible, prefix, onChange, ...inputProps }) {
+export function TextField({ label, error, hint, prefix, onChange, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ hasError: Boolean(error), isFocused });
   return (
-    <Field label={label} error={error} hint={hint} isFlexible={isFlexible}>
+    <Field label={label} error={error} hint={hint}>
       <View style={controlStyle}>
         {prefix && <AppText color="textSecondary">{prefix}</AppText>}
         <AppTextInput

@@ -6,8 +6,8 @@ import { useTheme } from '@/hooks/useTheme';
 /** Returns the bordered box style that every input and select control shares. */
 export function useControlStyle({ hasError = false, isFocused = false } = {}) {
   const { colors } = useTheme();
-  const restingColor = isFocused ? colors.primary : colors.border;
-  const borderColor = hasError ? colors.danger : restingColor;
+  const validColor = isFocused ? colors.primary : colors.border;
+  const borderColor = hasError ? colors.danger : validColor;
   return [styles.control, { backgroundColor: colors.surface, borderColor }];
 }
 

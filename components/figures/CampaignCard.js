@@ -7,9 +7,9 @@ import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { ChannelIcon } from '../IconTile';
 import { Column, Row } from '../Stack';
 import { MetricStat } from './MetricStat';
+import { ChannelIcon } from '../ChannelIcon';
 
 // Below this width four figures touch each other, and a badge leaves too little room for the name.
 const MIN_SINGLE_ROW_WIDTH = 330;

@@ -2,8 +2,15 @@
 import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
-import { calculateChange, METRICS, roundChange } from '@/domain/metrics';
-import { useFormatter } from '@/hooks/useEnvironment';
+import {
+  calculateChange,
+  isLeadsOnly,
+  KPI_LABELS,
+  METRICS,
+  roundChange,
+  ZERO_TOTALS,
+} from '@/domain/metrics';
+import { useFormatter, useSettings } from '@/hooks/useEnvironment';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
@@ -13,31 +20,49 @@ import { ChangeLabel } from './ChangeLabel';
 
 const BLANK_TEXT = '\u00a0';
 
-/** Spend and revenue, for the green header. */
+const SHEET_TILE_BACKGROUNDS = ['successBackground', 'infoBackground', 'spendBackground'];
+const DEFAULT_LAYOUT = { header: ['spend', 'revenue'], sheet: ['roas', 'conversions', 'cpa'] };
+// Without revenue, the figures that judge a leads business come first.
+const LEADS_LAYOUT = { header: ['spend', 'conversions'], sheet: ['cpa', 'revenue', 'roas'] };
+
+function useTileLayout(totals = ZERO_TOTALS) {
+  return isLeadsOnly(totals, useSettings().conversionEvent) ? LEADS_LAYOUT : DEFAULT_LAYOUT;
+}
+
+/** The two large tiles, for the green header. */
 export function HeaderKpiTiles(props) {
+  const { header: metricIds } = useTileLayout(props.totals);
   return (
     <Row align="stretch">
-      <KpiTile {...props} metricId="spend" label="Total spend" isOnHeader />
-      <KpiTile {...props} metricId="revenue" label="Revenue" isOnHeader />
+      {metricIds.map((metricId) => (
+        <KpiTile key={metricId} {...props} metricId={metricId} isOnHeader />
+      ))}
     </Row>
   );
 }
 
-/** ROAS, conversions and CPA, for the sheet. */
+/** The three small tiles, for the sheet. */
 export function SheetKpiTiles(props) {
+  const { sheet: metricIds } = useTileLayout(props.totals);
   return (
     <Row align="stretch">
-      <KpiTile {...props} metricId="roas" label="ROAS" background="successBackground" />
-      <KpiTile {...props} metricId="conversions" label="Conversions" background="infoBackground" />
-      <KpiTile {...props} metricId="cpa" label="Average CPA" background="spendBackground" />
+      {metricIds.map((metricId, index) => (
+        <KpiTile
+          key={metricId}
+          {...props}
+          metricId={metricId}
+          background={SHEET_TILE_BACKGROUNDS[index]}
+        />
+      ))}
     </Row>
   );
 }
 
-function KpiTile({ metricId, label, totals, comparisonTotals, isOnHeader, background }) {
+function KpiTile({ metricId, totals, comparisonTotals, isOnHeader, background }) {
   const { colors } = useTheme();
   const { formatPercent, formatValue, formatValueShort } = useFormatter();
   const { getValue, unit } = METRICS[metricId];
+  const label = KPI_LABELS[metricId];
   const value = totals ? getValue(totals) : null;
   const change = totals ? roundChange(calculateChange(value, getValue(comparisonTotals))) : null;
   const changeText = change === null ? null : formatPercent(Math.abs(change), 1);

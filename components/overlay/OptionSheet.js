@@ -7,9 +7,10 @@ import { matchesSearch } from '@/domain/names';
 import { AppText } from '../AppText';
 import { SearchField } from '../fields/SearchField';
 import { Icon } from '../Icon';
-import { ChannelIcon, IconTile } from '../IconTile';
+import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
+import { ChannelIcon } from '../ChannelIcon';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 12;
 
@@ -25,7 +26,7 @@ export function OptionSheet({ title, footer, onClose, onSelect, ...listProps }) 
   }
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose} scrollsItself>
+    <Sheet title={title} footer={footer} onClose={onClose} hasOwnScrollView>
       <OptionList {...listProps} onSelect={handleSelect} />
     </Sheet>
   );

@@ -13,9 +13,9 @@ import { Overlay } from './Overlay';
 
 /**
  * A bottom sheet, open while it is mounted. children scroll above the fixed footer; with
- * scrollsItself, children supply their own list.
+ * hasOwnScrollView, children supply their own list.
  */
-export function Sheet({ title, onClose, footer, scrollsItself = false, children }) {
+export function Sheet({ title, onClose, footer, hasOwnScrollView = false, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const sheetStyle = {
@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, footer, scrollsItself = false, children 
             </AppText>
             <IconButton label="Close" icon="close" variant="muted" onPress={onClose} />
           </Row>
-          {scrollsItself ? (
+          {hasOwnScrollView ? (
             children
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

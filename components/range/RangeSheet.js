@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { listOptions } from '@/constants/options';
 import { customRangeSchema, getFieldErrors } from '@/domain/fieldSchemas';
 import { RANGE_PRESETS } from '@/domain/reportingPeriod';
 import { useReportingPeriod } from '@/hooks/useReportingPeriod';
@@ -9,11 +10,6 @@ import { ChoiceField } from '../fields/ChoiceField';
 import { DateField } from '../fields/DateField';
 import { Sheet } from '../overlay/Sheet';
 import { Row } from '../Stack';
-
-const PRESET_OPTIONS = Object.entries(RANGE_PRESETS).map(([value, { label }]) => ({
-  value,
-  label,
-}));
 
 /** Changes the shared date range to a preset, or to dates that the user picks. */
 export function RangeSheet({ onClose }) {
@@ -49,7 +45,7 @@ export function RangeSheet({ onClose }) {
     >
       <ChoiceField
         label="Quick ranges"
-        options={PRESET_OPTIONS}
+        options={listOptions(RANGE_PRESETS)}
         value={preset}
         onChange={handlePresetChange}
         columnCount={3}
@@ -63,6 +59,7 @@ export function RangeSheet({ onClose }) {
         />
         <DateField
           label="To"
+          minimumInitialDate={draftRange.startDate}
           value={draftRange.endDate}
           error={errors.endDate}
           onChange={(endDate) => updateDraftRange({ endDate })}

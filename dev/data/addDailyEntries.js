@@ -8,7 +8,7 @@ const MONTH_FACTORS = [0.94, 0.92, 0.98, 1.02, 1.04, 0.98, 0.92, 0.94, 1, 1.04, 
 const RECENT_DAY_COUNT = 14;
 
 /** Returns { date, demand, isRecent } for each of the dayCount days through today. */
-export function listTradingDays(today, dayCount) {
+export function listDemandDays(today, dayCount) {
   return listDates(getTrailingRange(today, dayCount)).map((date, index) => {
     const noon = getLocalNoon(date);
     const demand = WEEKDAY_FACTORS[noon.getDay()] * MONTH_FACTORS[noon.getMonth()];

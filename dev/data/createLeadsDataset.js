@@ -1,5 +1,5 @@
 import { addChannels } from './addChannels';
-import { listTradingDays } from './addDailyEntries';
+import { listDemandDays } from './addDailyEntries';
 import { createDatasetBuilder } from './createDatasetBuilder';
 
 const SEARCH = { cpcCents: 240, ctr: 0.052 };
@@ -45,6 +45,6 @@ const CHANNELS = [
 export function createLeadsDataset({ today }) {
   const settings = { currency: 'EUR', conversionEvent: 'leads' };
   const builder = createDatasetBuilder({ seed: 2, today, settings });
-  addChannels(builder, listTradingDays(today, 180), CHANNELS);
+  addChannels(builder, listDemandDays(today, 180), CHANNELS);
   return builder.records;
 }

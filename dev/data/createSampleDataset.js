@@ -2,7 +2,7 @@ import { getNextPeriod } from '@/domain/budgets/budgets';
 import { containsDate, getPeriodRange } from '@/domain/dates';
 
 import { addChannels } from './addChannels';
-import { listTradingDays } from './addDailyEntries';
+import { listDemandDays } from './addDailyEntries';
 import { createDatasetBuilder, getTarget } from './createDatasetBuilder';
 import { SAMPLE_CHANNELS } from './sampleChannels';
 
@@ -20,7 +20,7 @@ const DRAFT_ALLOCATION_CENTS = {
 /** A USD shop with 14 months of history, budgets in every status and every kind of signal. */
 export function createSampleDataset({ today }) {
   const builder = createDatasetBuilder({ seed: 1, today });
-  const days = listTradingDays(today, HISTORY_DAY_COUNT);
+  const days = listDemandDays(today, HISTORY_DAY_COUNT);
   const recordsByName = addChannels(builder, days, SAMPLE_CHANNELS);
   const getTargetByName = (name) => getTarget(recordsByName.get(name));
 

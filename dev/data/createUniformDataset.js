@@ -1,5 +1,5 @@
 import { addChannels } from './addChannels';
-import { listTradingDays } from './addDailyEntries';
+import { listDemandDays } from './addDailyEntries';
 import { createDatasetBuilder } from './createDatasetBuilder';
 import { SAMPLE_CHANNELS } from './sampleChannels';
 
@@ -31,6 +31,6 @@ export function createUniformDataset({ today, campaignCount, dayCount }) {
     ...channel,
     campaigns: campaigns.filter((_, index) => index % SAMPLE_CHANNELS.length === channelIndex),
   }));
-  addChannels(builder, listTradingDays(today, dayCount), channels);
+  addChannels(builder, listDemandDays(today, dayCount), channels);
   return builder.records;
 }

@@ -1,5 +1,5 @@
-import { sumBy } from '../metrics';
 import { COLLECTION_NAMES } from './format';
+import { sumBy } from '../arrays';
 
 export const CHUNK_SIZE = 4000;
 

@@ -3,7 +3,7 @@
 import * as z from 'zod';
 
 import { findOverlappingBudgets } from './budgets';
-import { addMonths, getMonthRange, getPeriodRange, rangesOverlap } from '../dates';
+import { addMonths, getMonthRange, getPeriodRange, getRangePeriod, rangesOverlap } from '../dates';
 import { createAmountTextSchema } from '../fieldSchemas';
 import { budgetShape, createDateOrderCheck } from '../schemas';
 
@@ -20,8 +20,7 @@ export function createBudgetFieldsSchema(decimalSeparator, { isOptional }) {
 
 /** Returns the period of the calendar month that is monthOffset months after that of today. */
 export function getMonthPeriod(today, monthOffset) {
-  const { startDate, endDate } = getMonthRange(addMonths(today, monthOffset));
-  return { periodStart: startDate, periodEnd: endDate };
+  return getRangePeriod(getMonthRange(addMonths(today, monthOffset)));
 }
 
 /** Returns the field values that show budget, or an empty amount for this month if it is null. */
@@ -34,11 +33,13 @@ export function getBudgetFieldValues(budget, today, { formatAmountInput }) {
  * Returns what saving draft does to a target's budgets. shownBudget is the one that the fields
  * opened with, or null. `budget` and deletedBudgetId are the repository's budgetChange,
  * replacedBudgets are deleted by overlap, and keepsShownBudget means that `budget` is an addition.
+ * With movesShownBudget, dates outside shownBudget move it instead of adding another.
  */
-export function resolveBudgetChange(draft, { budgets, shownBudget }) {
+export function resolveBudgetChange(draft, { budgets, shownBudget, movesShownBudget = false }) {
   const range = getPeriodRange(draft);
-  const isShownPeriod = shownBudget !== null && rangesOverlap(getPeriodRange(shownBudget), range);
-  const editedId = isShownPeriod ? shownBudget.id : undefined;
+  const editsShownBudget =
+    shownBudget !== null && (movesShownBudget || rangesOverlap(getPeriodRange(shownBudget), range));
+  const editedId = editsShownBudget ? shownBudget.id : undefined;
 
   if (draft.amountCents === null) {
     return { deletedBudgetId: editedId, replacedBudgets: [], keepsShownBudget: false };
@@ -46,6 +47,6 @@ export function resolveBudgetChange(draft, { budgets, shownBudget }) {
   return {
     budget: { ...draft, id: editedId },
     replacedBudgets: findOverlappingBudgets(budgets, range).filter(({ id }) => id !== editedId),
-    keepsShownBudget: shownBudget !== null && !isShownPeriod,
+    keepsShownBudget: shownBudget !== null && !editsShownBudget,
   };
 }

@@ -64,3 +64,12 @@ describe('resolveBudgetChange', () => {
     });
   });
 });
+
+test('moves shownBudget to another period with movesShownBudget', () => {
+  const shownBudget = { id: 'march', amountCents: 100, ...MARCH };
+  const target = { budgets: [shownBudget], shownBudget, movesShownBudget: true };
+
+  const { budget } = resolveBudgetChange({ amountCents: 100, ...MAY }, target);
+
+  expect(budget).toEqual({ id: 'march', amountCents: 100, ...MAY });
+});

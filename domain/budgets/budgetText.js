@@ -1,4 +1,5 @@
 import { countMonths, getPeriodRange, isWholeMonths } from '../dates';
+import { joinPhrases } from '../formatting/joinPhrases';
 
 const MAX_NAMED_BUDGET_COUNT = 3;
 
@@ -24,12 +25,6 @@ export function describeReplacedBudgets(budgets, formatter) {
   const unnamedCount = budgets.length - names.length;
   if (unnamedCount > 0) names.push(`${unnamedCount} more`);
   return `This replaces ${budgets.length} budgets: ${joinPhrases(names, '; ')}.`;
-}
-
-/** Returns "a, b and c". Hermes has no Intl.ListFormat. */
-export function joinPhrases(phrases, separator = ', ') {
-  if (phrases.length === 1) return phrases[0];
-  return `${phrases.slice(0, -1).join(separator)} and ${phrases.at(-1)}`;
 }
 
 /** Returns the sentence that says where a budget with pacing finishes against its amount. */

@@ -3,6 +3,7 @@ import {
   countDays,
   countMonths,
   getPeriodRange,
+  getRangePeriod,
   isWholeMonths,
   rangesOverlap,
   shiftRangeByDays,
@@ -30,8 +31,17 @@ export function findOverlappingBudgets(budgets, range) {
 /** Returns the period after that of a budget or plan: as many whole months, or as many days. */
 export function getNextPeriod(budget) {
   const range = getPeriodRange(budget);
-  const { startDate, endDate } = isWholeMonths(range)
+  const nextRange = isWholeMonths(range)
     ? shiftWholeMonths(range, countMonths(range))
     : shiftRangeByDays(range, countDays(range));
-  return { periodStart: startDate, periodEnd: endDate };
+  return getRangePeriod(nextRange);
+}
+
+/** Returns the key of the preset whose getPeriod(today) equals the period, or null. */
+export function findPeriodPreset(presets, { periodStart, periodEnd }, today) {
+  const presetKey = Object.keys(presets).find((key) => {
+    const period = presets[key].getPeriod(today);
+    return period.periodStart === periodStart && period.periodEnd === periodEnd;
+  });
+  return presetKey ?? null;
 }

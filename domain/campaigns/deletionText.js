@@ -1,4 +1,4 @@
-import { joinPhrases } from '../budgets/budgetText';
+import { joinPhrases } from '../formatting/joinPhrases';
 
 /** Returns the sentences that say what is deleted with a channel or campaign. */
 export function describeDependents(

@@ -38,7 +38,8 @@ const PERCENT_DECIMAL_COUNTS = { share: 0, rate: 2 };
 export function createComparisonRows({ channels, isLeadsOnly }, formatter) {
   return (isLeadsOnly ? LEADS_METRICS : REVENUE_METRICS).map((metric) => {
     const values = channels.map(metric.getValue);
-    const fullBarValue = metric.unit === 'share' ? 1 : Math.max(...values);
+    const fullBarValue =
+      metric.unit === 'share' ? 1 : Math.max(...values.map((value) => value ?? 0));
     const cells = values.map((value) => ({
       value,
       ...formatCell(value, metric.unit, formatter),

@@ -9,7 +9,7 @@ export const CHANNEL_LABELS = {
 /**
  * channels is every channel with its totals for one range. Returns { channels, totals,
  * isLeadsOnly }, where each channel gains its shares of totals, which are null for a total of 0.
- * isLeadsOnly marks a range that revenue cannot judge.
+ * isLeadsOnly is that function's result for totals.
  */
 export function calculateChannelMix(channels, conversionEvent) {
   const totals = sumTotals(channels);
@@ -29,7 +29,7 @@ export function isBelowBreakEven({ spendCents, revenueCents }) {
   return revenueCents < spendCents;
 }
 
-/** Returns the key of CHANNEL_LABELS for a channel of a mix, or null where revenue cannot judge. */
+/** Returns the key of CHANNEL_LABELS for a channel of a mix, or null if it is leads-only. */
 export function getChannelLabelId(channel, mix) {
   const { totals } = mix;
   const { spendCents, revenueCents, conversions } = channel;

@@ -2,10 +2,10 @@
 // the id of each field that the user has typed in to that field's text.
 import { RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
 
+import { sumBy } from '../arrays';
 import { isCampaignRunningOn } from '../campaigns/campaigns';
 import { addDays, getEarlierDate, getTrailingRange } from '../dates';
 import { getMaximumEntryDate } from '../fieldSchemas';
-import { sumBy } from '../metrics';
 import { compareByName } from '../names';
 
 const STRIP_DAY_COUNT = 28;
@@ -44,15 +44,21 @@ const FIELD_IDS_BY_CONVERSION_EVENT = {
   },
 };
 
-/** Returns a row for each campaign that runs or has entries on date, ordered by channel. */
-export function createLogRows({ campaigns, entries, date }) {
+/**
+ * Returns a row for each campaign that runs or has entries on date, ordered by channel.
+ * showsAllCampaigns includes the other campaigns too.
+ */
+export function createLogRows({ campaigns, entries, date, showsAllCampaigns }) {
   return campaigns
     .map((campaign) => ({
       campaign,
       date,
       entries: entries.filter((entry) => entry.campaignId === campaign.id),
     }))
-    .filter((row) => row.entries.length > 0 || isCampaignRunningOn(row.campaign, date))
+    .filter(
+      (row) =>
+        showsAllCampaigns || row.entries.length > 0 || isCampaignRunningOn(row.campaign, date),
+    )
     .sort((first, second) =>
       compareByName({ name: first.campaign.channelName }, { name: second.campaign.channelName }),
     );

@@ -5,8 +5,8 @@ import * as z from 'zod';
 import { SPEND_CATEGORIES } from '@/constants/options';
 
 import { getStoredValue, isFieldEditable, listFieldEntries, LOG_FIELDS } from './dailyLog';
+import { sumBy } from '../arrays';
 import { createAmountTextSchema, createQuantityTextSchema } from '../fieldSchemas';
-import { sumBy } from '../metrics';
 import { quantitySchema, revenueCentsSchema } from '../schemas';
 
 const FIELD_IDS = Object.keys(LOG_FIELDS);

@@ -1,5 +1,5 @@
+import { sumBy } from '../arrays';
 import { listDates } from '../dates';
-import { sumBy } from '../metrics';
 
 /**
  * Splits the integer total in proportion to weights, which are positive integers. The shares sum to

@@ -4,7 +4,7 @@ import { MAX_AMOUNT_CENTS, MAX_BATCH_DAY_COUNT, MAX_QUANTITY } from '@/constants
 
 import { getTrailingRange } from '../dates';
 import { distributeAmount, distributeQuantity } from './distribution';
-import { sumBy } from '../metrics';
+import { sumBy } from '../arrays';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 150 };
 const THREE_DAYS = { startDate: '2027-03-01', endDate: '2027-03-03' };

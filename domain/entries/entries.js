@@ -1,3 +1,5 @@
+import { sumBy } from '../arrays';
+
 // The fields that make up an entry's figure. A spend or a result entry has only some of them.
 const FIGURE_FIELDS = ['category', 'amountCents', 'type', 'quantity', 'revenueCents'];
 
@@ -26,6 +28,17 @@ export function applyEntryChanges(entry, changes) {
   const nextEntry = { ...entry, ...changes };
   const staysInBatch = nextEntry.campaignId === entry.campaignId && nextEntry.type === entry.type;
   return staysInBatch ? nextEntry : { ...nextEntry, batchId: null };
+}
+
+/** Returns the first of entries, which have one category or type, with their summed figure. */
+export function sumEntries(entries) {
+  const [firstEntry] = entries;
+  const sumField = (field) => sumBy(entries, (entry) => entry[field] ?? 0);
+  if (firstEntry.entryType === 'spend')
+    return { ...firstEntry, amountCents: sumField('amountCents') };
+  const hasRevenue = entries.some((entry) => entry.revenueCents !== null);
+  const revenueCents = hasRevenue ? sumField('revenueCents') : null;
+  return { ...firstEntry, quantity: sumField('quantity'), revenueCents };
 }
 
 /** Returns the range from the first to the last of entries, which are in date order. */

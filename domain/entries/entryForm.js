@@ -5,8 +5,8 @@ import * as z from 'zod';
 
 import { MAX_BATCH_DAY_COUNT } from '@/constants/limits';
 
-import { getCampaignState } from '../campaigns/campaigns';
-import { countDays } from '../dates';
+import { isCampaignRunningOn } from '../campaigns/campaigns';
+import { countDays, getEarlierDate, getLaterDate } from '../dates';
 import { distributeAmount, distributeQuantity } from './distribution';
 import {
   createAmountTextSchema,
@@ -19,6 +19,7 @@ import {
   revenueCentsSchema,
   spendEntryShape,
 } from '../schemas';
+import { getEntriesRange, sumEntries } from './entries';
 
 const BLANK_TEXT_VALUES = {
   spend: { amount: '', note: '' },
@@ -28,6 +29,25 @@ const BLANK_TEXT_VALUES = {
 /** Returns values with the typed text cleared and the choices kept, for the next entry. */
 export function clearTextValues(entryType, values) {
   return { ...values, ...BLANK_TEXT_VALUES[entryType] };
+}
+
+/** Returns the date for a new entry that should appear in range: the one nearest to today. */
+export function getDefaultEntryDate(range, today) {
+  return range ? getEarlierDate(getLaterDate(today, range.startDate), range.endDate) : today;
+}
+
+/**
+ * Returns the campaign id that a new entry starts with, or null. Within scope it prefers
+ * lastCampaignId, and then the only campaign that runs on date.
+ */
+export function findDefaultCampaignId({ campaigns, lastCampaignId, scope, date }) {
+  const candidates = campaigns.filter(
+    ({ id, channelId }) => !scope || scope.targetId === id || scope.targetId === channelId,
+  );
+  if (candidates.some(({ id }) => id === lastCampaignId)) return lastCampaignId;
+  if (candidates.length === 1) return candidates[0].id;
+  const runningCampaigns = candidates.filter((campaign) => isCampaignRunningOn(campaign, date));
+  return runningCampaigns.length === 1 ? runningCampaigns[0].id : null;
 }
 
 export function createNewEntryValues({ entryType, campaignId, date, conversionEvent }) {
@@ -44,13 +64,19 @@ export function createStoredEntryValues(entry, { formatAmountInput }) {
   return { campaignId, date, range: null, ...figureValues };
 }
 
+/** Returns the values that would distribute the total of a batch again. */
+export function createBatchValues(batchEntries, formatter) {
+  const values = createStoredEntryValues(sumEntries(batchEntries), formatter);
+  return { ...values, range: getEntriesRange(batchEntries) };
+}
+
 /** Returns the values that say which dates a form covers, as a range. */
 export function getValuesRange({ date, range }) {
   return range ?? { startDate: date, endDate: date };
 }
 
 export function isRangeOutsideCampaign({ startDate, endDate }, campaign) {
-  return [startDate, endDate].some((date) => getCampaignState(campaign, date) !== 'active');
+  return [startDate, endDate].some((date) => !isCampaignRunningOn(campaign, date));
 }
 
 function createRangeSchema(dateSchema) {

@@ -8,7 +8,6 @@ const DATE_STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   month: { month: 'short' },
   monthYear: { month: 'short', year: 'numeric' },
-  weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
 };
 

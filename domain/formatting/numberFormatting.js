@@ -11,51 +11,57 @@ const COMPACT_UNITS = [
 
 /** Returns number formatting functions for a locale and currency. Each renders null as a dash. */
 export function createNumberFormatter({ languageTag, decimalSeparator, currency }) {
-  const moneyFormat = createCachedFormat(languageTag, { style: 'currency', currency });
-  const decimalFormat = createCachedFormat(languageTag, { style: 'decimal' });
+  const formatCurrency = createCachedFormat(languageTag, { style: 'currency', currency });
+  const formatDecimal = createCachedFormat(languageTag, { style: 'decimal' });
   const isZeroDecimal = ZERO_DECIMAL_CURRENCIES.has(currency);
 
   /** The exact amount, for entry rows, forms and tables. */
   function formatMoney(cents) {
     const roundedCents = Math.round(cents);
-    return moneyFormat(roundedCents / 100, isZeroDecimal && roundedCents % 100 === 0 ? 0 : 2);
+    return formatCurrency(roundedCents / 100, isZeroDecimal && roundedCents % 100 === 0 ? 0 : 2);
   }
 
   /** For tiles and cards: no ".00", whole units from 1,000, and abbreviated from 1,000,000. */
   function formatMoneyShort(cents) {
     const roundedCents = Math.round(cents);
     const units = roundedCents / 100;
-    if (Math.abs(units) >= 999_999.5) return abbreviate(units, moneyFormat, 1);
-    return moneyFormat(units, Math.abs(units) >= 1000 || roundedCents % 100 === 0 ? 0 : 2);
+    if (Math.abs(units) >= 999_999.5) return formatAbbreviated(units, formatCurrency, 1);
+    return formatCurrency(units, Math.abs(units) >= 1000 || roundedCents % 100 === 0 ? 0 : 2);
   }
 
   /** For axis ticks: abbreviated from 1,000. */
   function formatMoneyTick(cents) {
-    return cents >= 100_000 ? abbreviate(cents / 100, moneyFormat, 2) : formatMoneyShort(cents);
+    return cents >= 100_000
+      ? formatAbbreviated(cents / 100, formatCurrency, 2)
+      : formatMoneyShort(cents);
   }
 
   /** Shows one decimal only for a fractional count, which only projections produce. */
   function formatCount(count) {
-    return decimalFormat(count, countSignificantDecimals(count, 1));
+    return formatDecimal(count, countSignificantDecimals(count, 1));
   }
 
   function formatCountShort(count) {
-    return Math.abs(count) >= 999_999.5 ? abbreviate(count, decimalFormat, 1) : formatCount(count);
+    return Math.abs(count) >= 999_999.5
+      ? formatAbbreviated(count, formatDecimal, 1)
+      : formatCount(count);
   }
 
   function formatRatio(ratio) {
-    return decimalFormat(ratio, 2);
+    return formatDecimal(ratio, 2);
   }
 
   function formatRatioShort(ratio) {
-    return Math.abs(ratio) >= 10_000 ? abbreviate(ratio, decimalFormat, 1) : formatRatio(ratio);
+    return Math.abs(ratio) >= 10_000
+      ? formatAbbreviated(ratio, formatDecimal, 1)
+      : formatRatio(ratio);
   }
 
   /** Formats the fraction 0.47 as "47%". */
   function formatPercent(fraction, decimalCount = 0) {
     const percent = fraction * 100;
-    if (Math.abs(percent) >= 100_000) return `${abbreviate(percent, decimalFormat, 1)}%`;
-    return `${decimalFormat(percent, decimalCount)}%`;
+    if (Math.abs(percent) >= 100_000) return `${formatAbbreviated(percent, formatDecimal, 1)}%`;
+    return `${formatDecimal(percent, decimalCount)}%`;
   }
 
   const exactFormats = { money: formatMoney, count: formatCount, ratio: formatRatio };
@@ -64,7 +70,7 @@ export function createNumberFormatter({ languageTag, decimalSeparator, currency 
     count: formatCountShort,
     ratio: formatRatioShort,
   };
-  const zeroAmountText = moneyFormat(0, 0);
+  const zeroAmountText = formatCurrency(0, 0);
 
   return {
     currencySymbol: zeroAmountText.replace(/[\p{Nd}\s\u200e\u200f\u061c]/gu, ''),
@@ -72,7 +78,6 @@ export function createNumberFormatter({ languageTag, decimalSeparator, currency 
     formatMoneyShort: allowNull(formatMoneyShort),
     formatMoneyTick,
     formatCount: allowNull(formatCount),
-    formatCountShort: allowNull(formatCountShort),
     formatRatio: allowNull(formatRatio),
     formatPercent: allowNull(formatPercent),
     /** unit is a METRICS unit: 'money', 'count' or 'ratio'. */
@@ -124,7 +129,7 @@ function countSignificantDecimals(value, maxDecimalCount) {
 }
 
 /** Hermes on iOS ignores notation: 'compact', so the suffix is inserted after the last digit. */
-function abbreviate(value, format, maxDecimalCount) {
+function formatAbbreviated(value, format, maxDecimalCount) {
   // The 0.99995 factor selects the larger unit for a value that would round up to 1,000.
   const { divisor, suffix } = COMPACT_UNITS.find(
     (unit) => Math.abs(value) >= unit.divisor * 0.99995,

@@ -5,7 +5,8 @@ export function estimateTextWidth(text) {
 
 function getCharacterWidth(character) {
   if (/[\s.,'’]/.test(character)) return 0.3;
-  if (/[MW%—]/.test(character)) return 1;
-  if (/[a-z]/.test(character)) return 0.55;
+  if (/[MWmw%—]/.test(character)) return 1;
+  if (/[fijlrt]/.test(character)) return 0.38;
+  if (/[a-z]/.test(character)) return 0.62;
   return /[A-Z]/.test(character) ? 0.74 : 0.66;
 }

@@ -1,14 +1,16 @@
 // The editor's values are { name, periodStart, periodEnd, amountTexts }. amountTexts maps the
 // targetId of each row to its text, so a target cannot appear twice.
+import isEqual from 'lodash.isequal';
 import * as z from 'zod';
 
-import { countMonths, getPeriodRange, isWholeMonths } from '../dates';
 import { createAmountTextSchema } from '../fieldSchemas';
 import { getDuplicatePeriod, isPeriodExpired, PLAN_PERIOD_PRESETS } from './planPeriods';
 import { createRows } from './planRows';
 import { isChannel } from './planTargets';
-import { appendNameSuffix } from './scenarioText';
 import { budgetPlanShape, createDateOrderCheck, dateSchema } from '../schemas';
+import { TEMPLATE_ALLOCATORS } from './planTemplates';
+import { describeBudgetPeriod } from '../budgets/budgetText';
+import { appendNameSuffix } from '../names';
 
 function createRowAmountSchema(decimalSeparator) {
   return createAmountTextSchema(decimalSeparator, { isOptional: true });
@@ -64,10 +66,8 @@ export function formatAmountTexts(allocations, { formatAmountInput }) {
   );
 }
 
-function suggestName(period, { formatDateAs, formatRange }) {
-  const range = getPeriodRange(period);
-  const isOneMonth = isWholeMonths(range) && countMonths(range) === 1;
-  return `${isOneMonth ? formatDateAs(range.startDate, 'monthYear') : formatRange(range)} plan`;
+function suggestName(period, formatter) {
+  return `${describeBudgetPeriod(period, formatter)} plan`;
 }
 
 /** Returns the values that a change of period sets. The name follows until the user edits it. */
@@ -76,6 +76,27 @@ export function changePeriod(values, periodChanges, formatter) {
   const period = { periodStart, periodEnd };
   const isNameSuggested = values.name === suggestName(values, formatter);
   return { ...period, name: isNameSuggested ? suggestName(period, formatter) : values.name };
+}
+
+/**
+ * Returns the values that follow a change to period. values.template is { key, period } after a
+ * template has filled the rows, whose amounts are then scaled again until the user edits one.
+ */
+export function rescaleTemplateAmounts({ template, amountTexts }, period, sources, formatter) {
+  if (!template || period.periodEnd < period.periodStart) return {};
+  const filledValues = fillFromTemplate(template.key, template.period, sources, formatter);
+  if (!isEqual(filledValues.amountTexts, amountTexts)) return {};
+  return fillFromTemplate(template.key, period, sources, formatter);
+}
+
+/** Returns { amountTexts, template } for the function templateKey of TEMPLATE_ALLOCATORS. */
+export function fillFromTemplate(templateKey, { periodStart, periodEnd }, sources, formatter) {
+  const period = { periodStart, periodEnd };
+  const allocations = TEMPLATE_ALLOCATORS[templateKey](sources, period);
+  return {
+    amountTexts: formatAmountTexts(allocations, formatter),
+    template: { key: templateKey, period },
+  };
 }
 
 /** Returns the values for a stored plan, for a copy of sourcePlan, or else for a new plan. */

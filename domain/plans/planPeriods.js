@@ -1,26 +1,16 @@
 // A period is { periodStart, periodEnd }.
 import { getMonthPeriod } from '../budgets/budgetForm';
 import { getNextPeriod } from '../budgets/budgets';
-import { getMonthRange, getQuarterStartDate } from '../dates';
+import { getMonthRange, getQuarterStartDate, getRangePeriod } from '../dates';
 
 function getNextQuarterPeriod(today) {
-  const { startDate, endDate } = getMonthRange(getQuarterStartDate(today), 3);
-  return getNextPeriod({ periodStart: startDate, periodEnd: endDate });
+  return getNextPeriod(getRangePeriod(getMonthRange(getQuarterStartDate(today), 3)));
 }
 
 export const PLAN_PERIOD_PRESETS = {
   nextMonth: { label: 'Next month', getPeriod: (today) => getMonthPeriod(today, 1) },
   nextQuarter: { label: 'Next quarter', getPeriod: getNextQuarterPeriod },
 };
-
-/** Returns the key of the preset that equals the period, or null. */
-export function findPeriodPreset({ periodStart, periodEnd }, today) {
-  const presetKey = Object.keys(PLAN_PERIOD_PRESETS).find((key) => {
-    const period = PLAN_PERIOD_PRESETS[key].getPeriod(today);
-    return period.periodStart === periodStart && period.periodEnd === periodEnd;
-  });
-  return presetKey ?? null;
-}
 
 export function isPeriodExpired({ periodEnd }, today) {
   return periodEnd <= today;

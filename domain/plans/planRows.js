@@ -1,8 +1,9 @@
 // A row is a target of planTargets.js with the amountCents of its allocation, null when empty.
 import { isChannel } from './planTargets';
 import { projectTotals } from './projection';
+import { sumBy } from '../arrays';
 import { calculatePacing } from '../budgets/pacing';
-import { sumBy, sumTotals } from '../metrics';
+import { sumTotals } from '../metrics';
 
 /** Returns a row for each allocation, in the order of targets. */
 export function createRows(allocations, targets) {
@@ -49,7 +50,7 @@ export function listChannelShares(rows) {
     const share = sharesById.get(channelId) ?? { channelId, name: channelName ?? name, color };
     sharesById.set(channelId, { ...share, amountCents: (share.amountCents ?? 0) + amountCents });
   }
-  return [...sharesById.values()].sort((a, b) => b.amountCents - a.amountCents);
+  return [...sharesById.values()].sort((first, second) => second.amountCents - first.amountCents);
 }
 
 /**

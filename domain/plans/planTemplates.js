@@ -38,3 +38,5 @@ export function allocateFromSpend({ targets }, period) {
       amountCents: roundAmount(spendCents * factor),
     }));
 }
+
+export const TEMPLATE_ALLOCATORS = { budgets: allocateFromBudgets, spend: allocateFromSpend };

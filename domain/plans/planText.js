@@ -1,8 +1,8 @@
 // Sentences about the rows of planRows.js.
 import { calculatePlanTotalCents, hasAmount, listExceededRows } from './planRows';
-import { joinPhrases } from '../budgets/budgetText';
 import { getBudgetPhase } from '../budgets/pacing';
 import { getPeriodRange } from '../dates';
+import { joinPhrases } from '../formatting/joinPhrases';
 
 const MAX_LISTED_NAME_COUNT = 5;
 

@@ -1,5 +1,3 @@
-import { MAX_NAME_LENGTH } from '@/constants/limits';
-
 import { METRICS } from '../metrics';
 
 /** Formats 20 as "+20%" and 12.5 as "+12.5%". */
@@ -16,14 +14,4 @@ export function describeBaseline(baselineDays) {
 export function getVisibleDifference(metricId, difference, { formatValueShort }) {
   const formatMagnitude = (value) => formatValueShort(Math.abs(value), METRICS[metricId].unit);
   return formatMagnitude(difference ?? 0) === formatMagnitude(0) ? 0 : difference;
-}
-
-/** Appends suffix, shortening name so that the result is a valid name. */
-export function appendNameSuffix(name, suffix) {
-  return (
-    [...name]
-      .slice(0, MAX_NAME_LENGTH - suffix.length)
-      .join('')
-      .trimEnd() + suffix
-  );
 }

@@ -10,7 +10,9 @@ const LARGE_BUDGET_CHANGE_PCT = 50;
 
 /** Returns the offered windows in order, with savedDayCount, which a backup may set to any value. */
 export function listBaselineDayCounts(savedDayCount = DEFAULT_BASELINE_DAYS) {
-  return [...new Set([...BASELINE_DAY_COUNTS, savedDayCount])].sort((a, b) => a - b);
+  return [...new Set([...BASELINE_DAY_COUNTS, savedDayCount])].sort(
+    (first, second) => first - second,
+  );
 }
 
 /** Returns the channel with the most spend, preferring one with conversions, or null. */

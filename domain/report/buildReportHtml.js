@@ -1,5 +1,4 @@
-import { calculateChannelMix } from '../channels/channelShares';
-import { METRICS } from '../metrics';
+import { isLeadsOnly, METRICS } from '../metrics';
 import { html } from './html';
 import { renderPacing, renderSignals } from './renderCards';
 import { renderKpis } from './renderKpis';
@@ -15,8 +14,8 @@ export function buildReportHtml(report, { formatter, settings, page }) {
   const { channel, channels, campaigns } = report;
   const title = channel?.name ?? 'All channels';
   // Without revenue, a ROAS of 0.00 would tell the client of a leads business that it made a loss.
-  const { isLeadsOnly } = calculateChannelMix(campaigns, settings.conversionEvent);
-  const metricIds = isLeadsOnly ? LEADS_ONLY_METRIC_IDS : Object.keys(METRICS);
+  const omitsRevenue = isLeadsOnly(report.totals, settings.conversionEvent);
+  const metricIds = omitsRevenue ? LEADS_ONLY_METRIC_IDS : Object.keys(METRICS);
   const channelTable = { title: 'Channels', nameTitle: 'Channel', records: channels, metricIds };
   const campaignTable = {
     title: 'Campaigns',
@@ -28,8 +27,8 @@ export function buildReportHtml(report, { formatter, settings, page }) {
   const sections = [
     renderHeader(title, report, formatter),
     renderKpis({ ...report, metricIds }, formatter),
-    renderNotes({ ...report, isLeadsOnly }, settings, formatter),
-    renderTrend({ ...report, showsRevenue: !isLeadsOnly }, formatter),
+    renderNotes({ ...report, isLeadsOnly: omitsRevenue }, settings, formatter),
+    renderTrend({ ...report, showsRevenue: !omitsRevenue }, formatter),
     !channel && renderTotalsTable(channelTable, formatter),
     renderTotalsTable(campaignTable, formatter),
     renderPacing(report, formatter),
@@ -72,11 +71,15 @@ function renderHeader(title, { range, comparisonRange }, formatter) {
 }
 
 // The notes follow the KPIs, because at the end they could fill a page of their own.
-function renderNotes({ today, isLeadsOnly }, { currency, conversionEvent }, { formatDateAs }) {
+function renderNotes(
+  { today, isLeadsOnly: omitsRevenue },
+  { currency, conversionEvent },
+  { formatDateAs },
+) {
   return html`<div class="notes row muted">
     <p>
       Amounts in ${currency}. Conversions are ${conversionEvent}. CPA = spend ÷ conversions.
-      ${!isLeadsOnly && 'ROAS = revenue ÷ spend.'}
+      ${!omitsRevenue && 'ROAS = revenue ÷ spend.'}
     </p>
     <p class="fixed">Made with Spendlight on ${formatDateAs(today, 'monthDayYear')}</p>
   </div>`;

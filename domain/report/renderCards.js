@@ -1,10 +1,12 @@
 import { LIGHT_COLORS, TONES } from '@/constants/theme';
 
 import { html } from './html';
-import { renderBadge, renderSection, splitIntoChunks } from './renderSection';
+import { renderBadge, renderSection } from './renderSection';
+import { splitIntoChunks } from '../arrays';
 import { PACING_STATUSES } from '../budgets/pacing';
 import { describeBudgetOutlook, describeBudgetProgress } from '../budgets/pacingText';
 import { getPeriodRange } from '../dates';
+import { describeTarget } from '../plans/planTargets';
 import { describeSignal } from '../signals/describeSignal';
 
 const CARDS_PER_ROW = 2;
@@ -44,7 +46,7 @@ function renderBudgetCard(budget, formatter) {
   const { phase, status, actualCents, expectedCents, utilisation } = budget.pacing;
   const badge = PACING_STATUSES[status];
   const details = [
-    budget.targetType === 'campaign' ? budget.channelName : 'Whole channel',
+    describeTarget(budget),
     formatRange(getPeriodRange(budget)),
     phase === 'running' && describeBudgetProgress(budget, formatter),
   ];

@@ -1,15 +1,7 @@
 import { LIGHT_COLORS } from '@/constants/theme';
 
-import { calculateChange, classifyChange, METRICS, roundChange } from '../metrics';
+import { calculateChange, classifyChange, KPI_LABELS, METRICS, roundChange } from '../metrics';
 import { html } from './html';
-
-const KPI_LABELS = {
-  spend: 'Total spend',
-  revenue: 'Revenue',
-  roas: 'ROAS',
-  conversions: 'Conversions',
-  cpa: 'Average CPA',
-};
 
 const CHANGE_COLORS = {
   favourable: LIGHT_COLORS.success,

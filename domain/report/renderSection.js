@@ -2,12 +2,6 @@ import { LIGHT_COLORS, TONES } from '@/constants/theme';
 
 import { html } from './html';
 
-export function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
-
 /**
  * Pages break only between blocks. The heading is inside the first block, because WebKit ignores
  * break-after: avoid. Without blocks the section is omitted.

@@ -1,6 +1,7 @@
 import { html } from './html';
-import { renderDot, renderSection, splitIntoChunks } from './renderSection';
+import { renderDot, renderSection } from './renderSection';
 import { CELL_PADDING, TABLE_FONT_SIZE } from './renderStyles';
+import { splitIntoChunks } from '../arrays';
 import { estimateTextWidth } from '../formatting/textWidth';
 import { METRICS, sumTotals } from '../metrics';
 

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { SelectField } from '@/components/fields/SelectField';
-import { ChannelIcon, IconTile } from '@/components/IconTile';
+import { IconTile } from '@/components/IconTile';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { getCampaignState } from '@/domain/campaigns/campaigns';
 import { useToday } from '@/hooks/useEnvironment';

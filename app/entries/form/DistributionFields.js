@@ -49,7 +49,12 @@ export function DistributionFields({ form }) {
       />
       <Row align="flex-start">
         <DateField label="From" isFlexible {...getDateProps('startDate')} />
-        <DateField label="To" isFlexible {...getDateProps('endDate')} />
+        <DateField
+          label="To"
+          minimumInitialDate={range.startDate}
+          isFlexible
+          {...getDateProps('endDate')}
+        />
       </Row>
       <DistributionPreview entries={form.draftEntries} dayCount={countDays(range)} />
     </Column>

@@ -8,7 +8,8 @@ import { FormScreen } from '@/components/screen/FormScreen';
 import { SetupProgress } from '@/components/SetupProgress';
 import { Row } from '@/components/Stack';
 import { listOptions, RESULT_TYPES, SPEND_CATEGORIES } from '@/constants/options';
-import { useToday } from '@/hooks/useEnvironment';
+import { createBatchValues } from '@/domain/entries/entryForm';
+import { useFormatter, useToday } from '@/hooks/useEnvironment';
 
 import { CampaignField } from './CampaignField';
 import { ChipGrid } from './ChipGrid';
@@ -22,15 +23,28 @@ import { useEntryForm } from './useEntryForm';
 const CATEGORY_OPTIONS = listOptions(SPEND_CATEGORIES);
 const TYPE_OPTIONS = listOptions(RESULT_TYPES);
 
-/** entry is the stored entry, or null for a new one. onDuplicate must set it to null. */
-export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaignId, onDuplicate }) {
+/**
+ * entry is the stored entry, or null for a new one. onDuplicate and onEditBatch set it to null, and
+ * onEditBatch also sets replacedEntries, the batch that a save deletes.
+ */
+export function EntryForm({
+  params,
+  entry,
+  batchEntries,
+  campaigns,
+  replacedEntries,
+  lastCampaignId,
+  onDuplicate,
+  onEditBatch,
+}) {
   const today = useToday();
+  const formatter = useFormatter();
   const figureInputRef = useRef(null);
   const form = useEntryForm({ params, entry, campaigns, lastCampaignId });
-  const actions = useEntryActions({ form, params, entry, batchEntries });
+  const actions = useEntryActions({ form, params, entry, batchEntries, replacedEntries });
   const campaign = campaigns.find(({ id }) => id === form.values.campaignId);
   const isSpend = params.entryType === 'spend';
-  const isDuplicate = Boolean(params.id) && !entry;
+  const isDuplicate = Boolean(params.id) && !entry && !replacedEntries;
   const focusFigure = () => figureInputRef.current?.focus();
 
   function handleDuplicate() {
@@ -39,17 +53,25 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
     focusFigure();
   }
 
+  function handleEditBatch() {
+    onEditBatch();
+    form.reset(createBatchValues(batchEntries, formatter));
+    focusFigure();
+  }
+
   const footer = (
     <>
       {/* A saved entry would match itself while the form closes. */}
-      {!actions.isClosing && <IdenticalEntryNotice form={form} />}
+      {!actions.isClosing && !replacedEntries && <IdenticalEntryNotice form={form} />}
       <Row align="stretch">
-        <Button
-          label={entry ? 'Duplicate' : 'Save and add another'}
-          variant="secondary"
-          isFlexible
-          onPress={entry ? handleDuplicate : () => actions.saveAndReset(focusFigure)}
-        />
+        {!replacedEntries && (
+          <Button
+            label={entry ? 'Duplicate' : 'Save and add another'}
+            variant="secondary"
+            isFlexible
+            onPress={entry ? handleDuplicate : () => actions.saveAndReset(focusFigure)}
+          />
+        )}
         <Button
           label="Save"
           isFlexible
@@ -63,7 +85,7 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
   return (
     <FormScreen
       form={form}
-      title={getFormTitle(params.entryType, Boolean(entry))}
+      title={getFormTitle(params.entryType, Boolean(entry ?? replacedEntries))}
       errorMessage={actions.errorMessage}
       footer={footer}
       action={
@@ -79,7 +101,14 @@ export function EntryForm({ params, entry, batchEntries, campaigns, lastCampaign
     >
       {params.isSetup && <SetupProgress step="entry" />}
       <FigureCard form={form} isSpend={isSpend} inputRef={figureInputRef} />
-      {entry && batchEntries.length > 1 && <BatchNotice batchEntries={batchEntries} />}
+      {entry && batchEntries.length > 1 && (
+        <BatchNotice batchEntries={batchEntries} onEditBatch={handleEditBatch} />
+      )}
+      {replacedEntries && (
+        <Notice
+          message={`This is the total. Saving replaces all ${replacedEntries.length} daily entries.`}
+        />
+      )}
       {isDuplicate && <Notice message="Saving adds a new entry. The original stays as it was." />}
       <CampaignField
         campaigns={campaigns}

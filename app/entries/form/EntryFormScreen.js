@@ -12,7 +12,10 @@ import { NoCampaignState } from '../NoCampaignState';
 import { EntryForm } from './EntryForm';
 import { getFormTitle } from './entryText';
 
-/** Adds a spend or result entry, or edits the one with params.id. */
+/**
+ * Adds a spend or result entry, or edits the one with params.id. A new entry takes params.date, and
+ * params.campaignId or a campaign in params.scope.
+ */
 export function EntryFormScreen({ route: { params } }) {
   const { entryType, id } = params;
   const query = useRepositoryQuery(loadEntryForm, { entryType, id });
@@ -33,11 +36,20 @@ export function EntryFormScreen({ route: { params } }) {
 
 function LoadedEntryForm({ params, data }) {
   // The query runs again after a deletion, while the form is still closing.
-  const [entry, setEntry] = useState(data.entry);
+  const [{ entry, replacedEntries }, setSubject] = useState({ entry: data.entry });
   const [isMissing] = useState(Boolean(params.id) && !data.entry);
 
   if (isMissing) return <MissingRecordScreen recordName="Entry" />;
-  return <EntryForm {...data} params={params} entry={entry} onDuplicate={() => setEntry(null)} />;
+  return (
+    <EntryForm
+      {...data}
+      params={params}
+      entry={entry}
+      replacedEntries={replacedEntries}
+      onDuplicate={() => setSubject({ entry: null })}
+      onEditBatch={() => setSubject({ entry: null, replacedEntries: data.batchEntries })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

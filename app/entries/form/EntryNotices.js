@@ -1,4 +1,5 @@
 import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
 import { getEntriesRange, hasIdenticalEntries } from '@/domain/entries/entries';
 import { getValuesRange, isRangeOutsideCampaign } from '@/domain/entries/entryForm';
 import { useFormatter } from '@/hooks/useEnvironment';
@@ -31,12 +32,18 @@ export function CampaignDatesNotice({ campaign, range }) {
   return <Notice message={`Outside this campaign’s dates (${datesText}). It still counts.`} />;
 }
 
-export function BatchNotice({ batchEntries }) {
+export function BatchNotice({ batchEntries, onEditBatch }) {
   const { formatRange } = useFormatter();
   const rangeText = formatRange(getEntriesRange(batchEntries));
   return (
     <Notice
       message={`One of ${batchEntries.length} entries spread over ${rangeText}. Changes apply to this day only.`}
-    />
+    >
+      <TextButton
+        label="Edit all"
+        aria-label={`Edit all ${batchEntries.length} days`}
+        onPress={onEditBatch}
+      />
+    </Notice>
   );
 }

@@ -62,7 +62,7 @@ function FigureField({ inputRef, label, prefix = '', hint, error, onChange, ...i
   const [isFocused, setIsFocused] = useState(false);
   const text = inputProps.value || inputProps.placeholder;
   const [fontSize, handleLayout] = useFittedFontSize(prefix + text, FONT_SIZE_LIMITS);
-  const restingColor = isFocused ? 'primary' : 'textSecondary';
+  const validColor = isFocused ? 'primary' : 'textSecondary';
 
   return (
     <Field isFlexible error={error} hint={hint} align="center">
@@ -74,7 +74,7 @@ function FigureField({ inputRef, label, prefix = '', hint, error, onChange, ...i
         onPress={() => inputRef.current.focus()}
         style={styles.area}
       >
-        <AppText variant="label" color={error ? 'danger' : restingColor} align="center">
+        <AppText variant="label" color={error ? 'danger' : validColor} align="center">
           {label}
         </AppText>
         <Row align="baseline" justify="center" style={styles.figure}>

@@ -49,3 +49,19 @@ test('the toast after the first spend opens the result form', async () => {
 
   expect(screen.getByLabelText('Quantity')).toBeOnTheScreen();
 });
+
+test('the toast after the first spend keeps a spend form that is open by then', async () => {
+  await renderApp(await createInMemoryRepository());
+  await pressButton('Add first channel');
+  await submitNameForm('Meta');
+  await submitNameForm('Launch');
+  await typeText('Amount', '10');
+  await pressButton('Save');
+  await openAddMenuOption('Add spend');
+  await typeText('Amount', '5');
+
+  await pressButton('Add result');
+  await pressButton('Close');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5');
+});

@@ -11,7 +11,13 @@ import { useUndoToast } from '../useUndoToast';
 import { describeEntriesTotal } from './entryText';
 
 /** The writes of the entry form. entry is the stored entry, or null for a new one. */
-export function useEntryActions({ form, params: { entryType, isSetup }, entry, batchEntries }) {
+export function useEntryActions({
+  form,
+  params: { entryType, isSetup },
+  entry,
+  batchEntries,
+  replacedEntries,
+}) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const showUndoToast = useUndoToast();
@@ -28,7 +34,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
       const { isSuccess } = await mutate((repository) =>
         entry
           ? repository.writeEntries({ savedEntries: [applyEntryChanges(entry, entries[0])] })
-          : repository.addEntries(entries),
+          : repository.addEntries(entries, replacedEntries),
       );
       if (!isSuccess) return;
       const suffix = entries.length > 1 ? ` over ${entries.length} days` : '';
@@ -43,7 +49,7 @@ export function useEntryActions({ form, params: { entryType, isSetup }, entry, b
       message: 'Saved. What came back?',
       actionLabel: 'Add result',
       // navigate would change the params of an entry form that is open by then.
-      onAction: () => navigation.navigate('EntryForm', resultParams),
+      onAction: () => navigation.push('EntryForm', resultParams),
     };
     return submitEntries((message) => {
       showToast(isSetup ? setupToast : { message });

@@ -4,6 +4,7 @@ import {
   createEntryFormSchema,
   createNewEntryValues,
   createStoredEntryValues,
+  findDefaultCampaignId,
 } from '@/domain/entries/entryForm';
 import { useFormatter, useLocale, useSettings, useToday } from '@/hooks/useEnvironment';
 import { useForm } from '@/hooks/useForm';
@@ -17,15 +18,17 @@ export function useEntryForm({ params, entry, campaigns, lastCampaignId }) {
   const { conversionEvent } = useSettings();
 
   const campaignIds = campaigns.map((campaign) => campaign.id);
-  const onlyCampaignId = campaignIds.length === 1 ? campaignIds[0] : null;
+  const date = params.date ?? today;
   const schema = createEntryFormSchema({ entryType, campaignIds, today, decimalSeparator });
   const initialValues = entry
     ? createStoredEntryValues(entry, formatter)
     : createNewEntryValues({
         entryType,
         conversionEvent,
-        campaignId: params.campaignId ?? lastCampaignId ?? onlyCampaignId,
-        date: params.date ?? today,
+        campaignId:
+          params.campaignId ??
+          findDefaultCampaignId({ campaigns, lastCampaignId, scope: params.scope, date }),
+        date,
       });
   const form = useForm({ initialValues, schema });
 

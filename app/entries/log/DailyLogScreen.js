@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DatePickerDialog } from '@/components/fields/DatePickerDialog';
 import { IconButton } from '@/components/IconButton';
 import { QueryStatus } from '@/components/QueryStatus';
 import { FormFrame } from '@/components/screen/FormFrame';
+import { FormList } from '@/components/screen/FormList';
 import { Column, Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import { getDayStripRange } from '@/domain/entries/dailyLog';
 import { createLogSchemas } from '@/domain/entries/dailyLogChanges';
 import { getMaximumEntryDate } from '@/domain/fieldSchemas';
@@ -19,6 +19,7 @@ import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
 import { loadDailyLog } from '../loadDailyLog';
 import { NoCampaignState } from '../NoCampaignState';
 import { DayStrip } from './DayStrip';
+import { HiddenCampaignsFooter } from './HiddenCampaignsFooter';
 import { LogCard } from './LogCard';
 import { LogFooter } from './LogFooter';
 import { createLogStore } from './logStore';
@@ -26,28 +27,24 @@ import { useFieldFocus } from './useFieldFocus';
 import { useLogActions } from './useLogActions';
 
 const NO_ROWS = [];
-const NO_RUNNING_CAMPAIGN_TEXT = {
-  title: 'No campaign on this day',
-  message: 'Choose another day, or create a campaign that covers this one.',
-};
-// The space below a focused input's caret, for the rest of its box and its error.
-const FIELD_CLEARANCE = 56;
 
 /** Edits every campaign's figures for one date, and saves them in one transaction. */
-export function DailyLogScreen({ route }) {
+export function DailyLogScreen() {
   const today = useToday();
   const { formatDateWithWeekday } = useFormatter();
   const schemas = createLogSchemas(useLocale().decimalSeparator);
   const [store] = useState(createLogStore);
-  const [date, setDate] = useState(route.params?.date ?? today);
+  const [date, setDate] = useState(today);
   const [showsAllFields, setShowsAllFields] = useState(false);
+  const [showsAllCampaigns, setShowsAllCampaigns] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const listRef = useRef(null);
 
   const stripRange = getDayStripRange(date, today);
-  const query = useRepositoryQuery(loadDailyLog, { date, stripRange });
+  const query = useRepositoryQuery(loadDailyLog, { date, stripRange, showsAllCampaigns });
   const rows = query.data?.rows ?? NO_ROWS;
+  const hiddenCampaignCount = query.data?.hiddenCampaignCount;
   const log = { store, rows, schemas };
   const focus = useFieldFocus({ listRef, store, rows, showsAllFields });
   const actions = useLogActions({
@@ -102,32 +99,28 @@ export function DailyLogScreen({ route }) {
       }
       onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
-      <FlatList
+      <FormList
+        footerHeight={footerHeight}
         ref={listRef}
-        testID="daily-log"
         data={rows}
         keyExtractor={(row) => row.campaign.id}
         renderItem={({ item }) => (
           <LogCard {...{ store, schemas, focus, showsAllFields }} row={item} />
         )}
-        renderScrollComponent={(props) => (
-          <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + FIELD_CLEARANCE} />
-        )}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          query.data && (
-            <NoCampaignState {...(query.data.hasCampaigns && NO_RUNNING_CAMPAIGN_TEXT)} />
-          )
+        ListEmptyComponent={hiddenCampaignCount === 0 ? <NoCampaignState date={date} /> : null}
+        ListFooterComponent={
+          hiddenCampaignCount > 0 ? (
+            <HiddenCampaignsFooter
+              campaignCount={hiddenCampaignCount}
+              isLogEmpty={rows.length === 0}
+              onShow={() => setShowsAllCampaigns(true)}
+            />
+          ) : null
         }
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }
-        initialNumToRender={6}
-        windowSize={5}
-        // Android cannot focus an input that clipping has detached.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
       {isPickerOpen && (
         <DatePickerDialog
@@ -143,6 +136,5 @@ export function DailyLogScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   dateRow: { minHeight: SIZES.touchTarget, rowGap: 0, alignContent: 'center' },
 });

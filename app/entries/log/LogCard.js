@@ -7,6 +7,7 @@ import { ColorDot } from '@/components/ColorDot';
 import { Field } from '@/components/fields/Field';
 import { Column, Row } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
+import { splitIntoChunks } from '@/domain/arrays';
 import { isCampaignRunningOn } from '@/domain/campaigns/campaigns';
 import {
   getStoredValue,
@@ -23,12 +24,6 @@ import { LogInput, LogSumButton } from './LogFields';
 // Beyond either limit, a figure is not legible in a third of the card.
 const MIN_THREE_COLUMN_WINDOW_WIDTH = 300;
 const MAX_THREE_COLUMN_VALUE = 99_999_999;
-
-function splitIntoLines(fieldIds, columnCount) {
-  return Array.from({ length: Math.ceil(fieldIds.length / columnCount) }, (_, index) =>
-    fieldIds.slice(index * columnCount, (index + 1) * columnCount),
-  );
-}
 
 /** One campaign's fields. It subscribes to its own edits only. */
 export function LogCard({ row, store, schemas, focus, showsAllFields }) {
@@ -77,7 +72,7 @@ export function LogCard({ row, store, schemas, focus, showsAllFields }) {
           {campaign.channelName}
         </AppText>
       </Row>
-      {splitIntoLines(fieldIds, hasThreeColumns ? 3 : 2).map((lineFieldIds) => (
+      {splitIntoChunks(fieldIds, hasThreeColumns ? 3 : 2).map((lineFieldIds) => (
         <Field key={lineFieldIds[0]} error={describeErrors(lineFieldIds)}>
           <Row align="flex-end">
             {lineFieldIds.map((fieldId) => (

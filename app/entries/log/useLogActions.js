@@ -22,7 +22,7 @@ export function useLogActions({ store, rows, schemas, date, onDateChange, onInva
   const { mutate, isPending, errorMessage } = useRepositoryMutation();
   const getChanges = ({ editsByCampaignId }) => getLogChanges({ rows, editsByCampaignId, schemas });
   const isDirty = useStore(store, (state) => hasLogChanges(getChanges(state)));
-  const { leave } = useLeaveGuard(isDirty);
+  const { leaveScreen } = useLeaveGuard(isDirty);
   // Until rows reload, a second save would insert the new entries again.
   const isClosedRef = useRef(false);
   const dateText = formatDateWithWeekday(date);
@@ -57,10 +57,10 @@ export function useLogActions({ store, rows, schemas, date, onDateChange, onInva
   async function saveAndClose() {
     if (isClosedRef.current || !(await saveEdits())) return;
     isClosedRef.current = true;
-    leave();
+    leaveScreen();
   }
 
-  /** Resolves with whether the edits were saved or given up. */
+  /** Resolves with whether the edits were saved or discarded. */
   async function resolveEdits() {
     const choice = await requestChoice({
       title: `Save ${dateText} first?`,

@@ -6,10 +6,9 @@ import { Row } from '@/components/Stack';
 import { TextButton } from '@/components/TextButton';
 import { listOptions } from '@/constants/options';
 import { requestConfirmation, showToast } from '@/context/feedbackStore';
-import { formatAmountTexts } from '@/domain/plans/planForm';
+import { fillFromTemplate } from '@/domain/plans/planForm';
 import { hasAmount } from '@/domain/plans/planRows';
 import { hasEndedBefore } from '@/domain/plans/planTargets';
-import { allocateFromBudgets, allocateFromSpend } from '@/domain/plans/planTemplates';
 import { useFormatter } from '@/hooks/useEnvironment';
 
 import { createTargetOption } from '../targetOptions';
@@ -20,7 +19,6 @@ const TEMPLATES = {
     description: 'Every running budget, scaled to this period',
     icon: 'wallet',
     tone: 'info',
-    allocate: allocateFromBudgets,
     emptyMessage: 'No budget is running today',
   },
   spend: {
@@ -28,7 +26,6 @@ const TEMPLATES = {
     description: 'Each channel’s spend, scaled to this period',
     icon: 'megaphone',
     tone: 'spend',
-    allocate: allocateFromSpend,
     emptyMessage: 'No spend in the last 30 days',
   },
 };
@@ -43,14 +40,13 @@ export function AllocationActions({ form, rows, data, onAddRow }) {
   );
 
   async function fillRows(templateKey) {
-    const { allocate, emptyMessage } = TEMPLATES[templateKey];
-    const allocations = allocate(data, form.values);
-    if (allocations.length === 0) {
-      showToast({ message: emptyMessage });
+    const filledValues = fillFromTemplate(templateKey, form.values, data, formatter);
+    if (Object.keys(filledValues.amountTexts).length === 0) {
+      showToast({ message: TEMPLATES[templateKey].emptyMessage });
       return;
     }
     if (rows.some(hasAmount) && !(await confirmReplacement())) return;
-    form.setValues({ amountTexts: formatAmountTexts(allocations, formatter) });
+    form.setValues(filledValues);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ChannelIcon } from '@/components/IconTile';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { Column, Row } from '@/components/Stack';
 import { describeTarget } from '@/domain/plans/planTargets';
 import { useFormatter } from '@/hooks/useEnvironment';

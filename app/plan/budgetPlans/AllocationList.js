@@ -1,9 +1,7 @@
 import { useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { FormList } from '@/components/screen/FormList';
 import { Column } from '@/components/Stack';
-import { SPACING } from '@/constants/theme';
 import { omitRow } from '@/domain/plans/planForm';
 import { calculateUnassignedCents } from '@/domain/plans/planRows';
 import { findTarget } from '@/domain/plans/planTargets';
@@ -13,9 +11,6 @@ import { AllocationRow } from './AllocationRow';
 import { PlanDetailFields } from './PlanDetailFields';
 import { PlanSummary } from './PlanSummary';
 import { useRowScrolling } from './useRowScrolling';
-
-// The space below a focused input's caret, for the rest of its card.
-const FIELD_CLEARANCE = 64;
 
 /** The scrolling part of the plan form, virtualised by row. data is the result of loadPlanEditor. */
 export function AllocationList({ form, rows, data, footerHeight }) {
@@ -42,7 +37,8 @@ export function AllocationList({ form, rows, data, footerHeight }) {
   }
 
   return (
-    <FlatList
+    <FormList
+      footerHeight={footerHeight}
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.targetId}
@@ -56,28 +52,15 @@ export function AllocationList({ form, rows, data, footerHeight }) {
           onRemove={removeRow}
         />
       )}
-      renderScrollComponent={(props) => (
-        <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + FIELD_CLEARANCE} />
-      )}
       ListHeaderComponent={
         <Column gap="sm" onLayout={handleHeaderLayout}>
-          <PlanDetailFields form={form} />
+          <PlanDetailFields form={form} data={data} />
           <AllocationActions form={form} rows={rows} data={data} onAddRow={addRow} />
         </Column>
       }
       ListFooterComponent={<PlanSummary rows={rows} />}
       onScrollToIndexFailed={handleScrollFailure}
-      initialNumToRender={6}
-      windowSize={5}
-      // Android cannot keep the focus in an input that clipping has detached.
-      removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: SPACING.lg, paddingTop: SPACING.xs },
-});

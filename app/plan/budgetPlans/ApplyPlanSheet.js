@@ -55,7 +55,7 @@ export function ApplyPlanSheet({ plan, rows, onApplied, onClose }) {
     <Sheet
       title="Apply this plan?"
       onClose={onClose}
-      scrollsItself
+      hasOwnScrollView
       footer={
         replacedBudgets && (
           <>

@@ -4,17 +4,23 @@ import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { listOptions } from '@/constants/options';
-import { changePeriod } from '@/domain/plans/planForm';
-import { findPeriodPreset, isPeriodExpired, PLAN_PERIOD_PRESETS } from '@/domain/plans/planPeriods';
+import { findPeriodPreset } from '@/domain/budgets/budgets';
+import { changePeriod, rescaleTemplateAmounts } from '@/domain/plans/planForm';
+import { isPeriodExpired, PLAN_PERIOD_PRESETS } from '@/domain/plans/planPeriods';
 import { useFormatter, useToday } from '@/hooks/useEnvironment';
 
 const DATE_LABELS = { periodStart: 'Start date', periodEnd: 'End date' };
 
-/** A plan's name and period. */
-export function PlanDetailFields({ form }) {
+/** A plan's name and period. data is the result of loadPlanEditor. */
+export function PlanDetailFields({ form, data }) {
   const today = useToday();
   const formatter = useFormatter();
-  const setPeriod = (changes) => form.setValues(changePeriod(form.values, changes, formatter));
+
+  function setPeriod(changes) {
+    const periodValues = changePeriod(form.values, changes, formatter);
+    const amountValues = rescaleTemplateAmounts(form.values, periodValues, data, formatter);
+    form.setValues({ ...periodValues, ...amountValues });
+  }
 
   return (
     <Column gap="md">
@@ -29,7 +35,7 @@ export function PlanDetailFields({ form }) {
         label="Period"
         options={listOptions(PLAN_PERIOD_PRESETS)}
         columnCount={2}
-        value={findPeriodPreset(form.values, today)}
+        value={findPeriodPreset(PLAN_PERIOD_PRESETS, form.values, today)}
         onChange={(presetKey) => setPeriod(PLAN_PERIOD_PRESETS[presetKey].getPeriod(today))}
       />
       <Row align="flex-start">
@@ -38,6 +44,7 @@ export function PlanDetailFields({ form }) {
             key={name}
             label={label}
             isFlexible
+            minimumInitialDate={form.values.periodStart}
             {...form.getFieldProps(name)}
             onChange={(date) => setPeriod({ [name]: date })}
           />

@@ -1,5 +1,5 @@
 import { AppText } from '@/components/AppText';
-import { ChannelIcon } from '@/components/IconTile';
+import { ChannelIcon } from '@/components/ChannelIcon';
 import { Column, Row } from '@/components/Stack';
 import { describeTarget } from '@/domain/plans/planTargets';
 

@@ -9,7 +9,7 @@ export async function loadPlanEditor(repository, { id, sourceId, today }) {
     id ? repository.getBudgetPlan(id) : null,
     sourceId ? repository.getBudgetPlan(sourceId) : null,
     loadTargetTotals(repository, getTrailingRange(today, DEFAULT_BASELINE_DAYS)),
-    repository.listBudgetsInRange(getTrailingRange(today, 1)),
+    repository.listRunningBudgets({ today }),
   ]);
   return { plan, sourcePlan, targets, runningBudgets };
 }

@@ -159,6 +159,30 @@ describe('editor', () => {
     expect(screen.getByLabelText('Amount for Meta')).toHaveDisplayValue('9000.00');
   });
 
+  describe('after a template has filled the rows', () => {
+    beforeEach(async () => {
+      await addBudget(repository, allocateToChannel(channelId, 3000_00));
+      await renderApp(repository);
+      await openNewPlan();
+      await pressButton('Start from…');
+      await pressButton('Current budgets');
+    });
+
+    test('scales the amounts again for a new period', async () => {
+      await selectRadio('Next quarter');
+
+      expect(screen.getByLabelText('Amount for Meta')).toHaveDisplayValue('9000.00');
+    });
+
+    test('keeps an edited amount for a new period', async () => {
+      await typeText('Amount for Meta', '2500');
+
+      await selectRadio('Next quarter');
+
+      expect(screen.getByLabelText('Amount for Meta')).toHaveDisplayValue('2500');
+    });
+  });
+
   test('keeps typed amounts when their replacement is cancelled', async () => {
     await openStoredPlan();
     await pressButton('Start from…');

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { isChannel } from '@/domain/plans/planTargets';
 import { LONGEST_BASELINE_DAYS } from '@/domain/plans/scenarios';
 import { describeBaseline } from '@/domain/plans/scenarioText';
 import { useSettings } from '@/hooks/useEnvironment';
@@ -11,7 +10,7 @@ import { useSettings } from '@/hooks/useEnvironment';
 export function NotEnoughDataState({ target, baselineDays, onChangeBaselineDays }) {
   const navigation = useNavigation();
   const { conversionEvent } = useSettings();
-  const campaignId = isChannel(target) ? undefined : target.targetId;
+  const scope = { targetType: target.targetType, targetId: target.targetId };
   const windowText = describeBaseline(baselineDays).toLowerCase();
 
   return (
@@ -32,7 +31,7 @@ export function NotEnoughDataState({ target, baselineDays, onChangeBaselineDays 
       <Button
         label="Add result"
         isFlexible
-        onPress={() => navigation.navigate('EntryForm', { entryType: 'result', campaignId })}
+        onPress={() => navigation.navigate('EntryForm', { entryType: 'result', scope })}
       />
     </EmptyState>
   );

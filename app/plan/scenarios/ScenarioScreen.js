@@ -24,7 +24,7 @@ export function ScenarioScreen({ route: { params = {} } }) {
   const { scenario, targets, baselineDays } = query.data ?? {};
   const isDirty =
     Boolean(scenario) && Object.keys(changes).some((key) => changes[key] !== scenario[key]);
-  const { leave } = useLeaveGuard(isDirty);
+  const { leaveScreen } = useLeaveGuard(isDirty);
 
   if (params.id && scenario === null) return <MissingRecordScreen recordName="Scenario" />;
   if (!targets?.length) {
@@ -58,7 +58,7 @@ export function ScenarioScreen({ route: { params = {} } }) {
       inputs={inputs}
       isDirty={isDirty}
       onChange={changeInputs}
-      onLeave={() => leave()}
+      onLeave={() => leaveScreen()}
     />
   );
 }

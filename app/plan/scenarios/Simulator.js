@@ -6,9 +6,9 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { BUDGET_CHANGE_PCT_LIMITS, CTR_CHANGE_PCT_LIMITS } from '@/constants/limits';
 import { showToast } from '@/context/feedbackStore';
+import { appendNameSuffix } from '@/domain/names';
 import { projectTotals } from '@/domain/plans/projection';
 import { isLargeIncrease } from '@/domain/plans/scenarios';
-import { appendNameSuffix } from '@/domain/plans/scenarioText';
 
 import { DeleteScenarioButton } from './DeleteScenarioButton';
 import { NotEnoughDataState } from './NotEnoughDataState';

@@ -49,6 +49,10 @@ export const entryScenes = [
     await selectRadio(page, 'This month');
   }),
   createScene('entry-edit-batch', SINGLE, 'Add spend', openBatchEntry),
+  createScene('entry-edit-whole-batch', SINGLE, 'Add spend', async (page) => {
+    await openBatchEntry(page);
+    await pressButton(page, 'Edit all 7 days');
+  }),
   createScene('entry-duplicate', SINGLE, 'Add spend', async (page) => {
     await openBatchEntry(page);
     await pressButton(page, 'Duplicate');

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { EntranceView } from '@/components/overlay/EntranceView';
-import { Overlay } from '@/components/overlay/Overlay';
-import { ProgressStatus } from '@/components/ProgressStatus';
 import { RADII, SPACING } from '@/constants/theme';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { EntranceView } from './EntranceView';
+import { Overlay } from './Overlay';
+import { ProgressStatus } from '../ProgressStatus';
 
 function ignoreClose() {}
 
