@@ -130,3 +130,8 @@ export const SHADOWS = {
   card: '0 2px 8px rgba(18, 32, 26, 0.06)',
   floating: '0 4px 14px rgba(0, 0, 0, 0.25)',
 };
+
+/** color is a key of colors, or a channel's hex colour. */
+export function resolveColor(colors, color) {
+  return colors[color] ?? color;
+}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { resolveColor } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const BAR_HEIGHT = 10;
@@ -25,7 +26,7 @@ export function ProgressBar({ fraction, color, markerFraction = null }) {
           <Rect
             {...barProps}
             width={formatClampedPercent(fraction, MIN_VISIBLE_FRACTION, 1)}
-            fill={colors[color] ?? color}
+            fill={resolveColor(colors, color)}
           />
         )}
         {markerFraction !== null && (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '@/constants/theme';
+import { RADII, resolveColor } from '@/constants/theme';
 import { sumBy } from '@/domain/arrays';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -23,7 +23,7 @@ export function StackedBar({ segments }) {
             key={key}
             style={[
               styles.segment,
-              { flexGrow: (100 * value) / total, backgroundColor: colors[color] ?? color },
+              { flexGrow: (100 * value) / total, backgroundColor: resolveColor(colors, color) },
             ]}
           />
         ))}

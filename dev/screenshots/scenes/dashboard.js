@@ -60,6 +60,18 @@ export const dashboardScenes = [
   { name: 'dashboard-add-menu', options: SAMPLE, open: (page) => pressButton(page, 'Add figures') },
   { name: 'dashboard-range-sheet', options: SAMPLE, open: (page) => selectRadio(page, 'Custom') },
   {
+    name: 'breakdown-loading',
+    options: SAMPLE,
+    async open(page) {
+      await page.getByRole('slider').waitFor();
+      await page.evaluate(() => {
+        globalThis.previewRepository.getSpendByCategory = () => new Promise(() => {});
+      });
+      await pressButton(page, 'Breakdown');
+      await page.getByRole('progressbar').waitFor();
+    },
+  },
+  {
     name: 'dashboard-read-error',
     options: SAMPLE,
     async open(page) {
