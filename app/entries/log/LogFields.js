@@ -36,7 +36,8 @@ export function LogInput({ row, fieldId, editedText, hasError, store, focus }) {
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ hasError, isFocused });
   const field = { campaignId: row.campaign.id, fieldId };
-  const text = editedText ?? formatStoredText(row, fieldId, formatter);
+  const storedText = formatStoredText(row, fieldId, formatter);
+  const text = editedText ?? storedText;
   const [fontSize, handleLayout] = useFittedFontSize(text, FONT_SIZE_LIMITS);
 
   function handleFocus() {
@@ -54,7 +55,8 @@ export function LogInput({ row, fieldId, editedText, hasError, store, focus }) {
         placeholder={isFocused ? '' : EMPTY_TEXT}
         inputMode={LOG_FIELDS[fieldId].unit === 'money' ? 'decimal' : 'numeric'}
         autoComplete="off"
-        selectTextOnFocus
+        // The selection can follow the focus late, and would then cover the first typed digits.
+        selectTextOnFocus={storedText !== ''}
         enterKeyHint={ENTER_KEY_HINT}
         submitBehavior="submit"
         onSubmitEditing={() => focus.moveFocus(1)}
