@@ -1,5 +1,5 @@
-// The editor's values are { name, periodStart, periodEnd, amountTexts }. amountTexts maps the
-// targetId of each row to its text, so a target cannot appear twice.
+// The editor's values are { name, periodStart, periodEnd, amountTexts, template? }. amountTexts maps
+// the targetId of each row to its text, so a target cannot appear twice.
 import isEqual from 'lodash.isequal';
 import * as z from 'zod';
 
